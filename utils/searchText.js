@@ -1,19 +1,17 @@
 import { normalizeDigits } from './numbers';
 
-// Latin accents, Arabic vowel marks, madda, tatweel, Quranic signs, apostrophes and invisible format
-// characters. Hamza above (U+0654) is dropped later, because one spelling rule depends on it.
+// Combining marks (after NFKD these include the hamza and madda of أ إ آ ؤ ئ), tatweel, Quranic signs,
+// apostrophes and invisible format characters.
 const IGNORED_CHARACTERS =
-  /[\u0300-\u036f\u0610-\u061a\u061c\u0640\u064b-\u0653\u0655-\u065f\u0670\u06d6-\u06ed\u08f0-\u08f2'`\u02bb-\u02bf\u2018\u2019\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+  /[\u0300-\u036f\u0610-\u061a\u061c\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u08f0-\u08f2'`\u02bb-\u02bf\u2018\u2019\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const SEPARATORS = /[^a-z0-9ء-ي]+/g;
 const ARABIC_CHARACTER = /[\u0600-\u06ff]/;
 
 // Uthmani forms of an alif that everyday spelling writes out: a dagger alif (alone, or on the waw or ya
 // that it replaces) and hamza before alif. A dagger alif on a final ya stays a ya.
 const UTHMANI_ALIF = /(ى\u0670[^\sء-ي]*(?=\s|$))|[وى]?\u0670|ء\u064eا/g;
-// رؤوف and رءوف, مسؤول and مسئول.
-const SEATED_HAMZA_BEFORE_WAW = /[وي]\u0654(?=و)/g;
 
-const LETTER_VARIANTS = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ہ: 'ه', ھ: 'ه', ۃ: 'ه', ک: 'ك', '\u0654': '' };
+const LETTER_VARIANTS = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ہ: 'ه', ھ: 'ه', ۃ: 'ه', ک: 'ك' };
 const LETTER_VARIANT = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
 
 // Keys and values are in folded letters.
@@ -27,6 +25,10 @@ const SPELLING_VARIANTS = {
   لرحمان: 'لرحمن',
   سموات: 'سماوات',
   داوود: 'داود',
+  رووف: 'رءوف',
+  رووس: 'رءوس',
+  مسوول: 'مسيول',
+  جاوو: 'جاءو',
   ويلتا: 'ويلتي',
   حسرتا: 'حسرتي',
   الزني: 'الزنا',
@@ -46,7 +48,6 @@ function foldArabicText(text) {
   const letters = normalizeDigits(text)
     .replace(UTHMANI_ALIF, (_, finalYa) => finalYa ?? 'ا')
     .replace(IGNORED_CHARACTERS, '')
-    .replace(SEATED_HAMZA_BEFORE_WAW, 'ء')
     .replace(LETTER_VARIANT, (letter) => LETTER_VARIANTS[letter]);
   return foldLatinText(letters)
     .replace(SPELLING_VARIANT, (spelling) => SPELLING_VARIANTS[spelling])
