@@ -9,5 +9,8 @@ export const PAGE_STARTS = metadata.pageStarts;
 /** The index of the first verse of each juz. */
 export const JUZ_STARTS = metadata.juzStarts;
 
+/** The index of the first verse of each quarter of a hizb. */
+export const QUARTER_STARTS = metadata.quarterStarts;
+
 export const VERSE_COUNT = SURAHS.reduce((count, surah) => count + surah.ayahCount, 0);
 export const PAGE_COUNT = PAGE_STARTS.length;

@@ -1,6 +1,8 @@
 // The stored text is Tanzil's. These mappings give its marks the shapes of the Madinah mushaf and are
 // applied for drawing only: copied and shared text stays unchanged.
 
+export const HIZB_SIGN = '\u06de';
+
 const NO_BREAK_SPACE = '\u00a0';
 const END_OF_AYAH = '\u06dd';
 const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';

@@ -1,0 +1,39 @@
+// A scope is a range of verses with its own reading position and completion counter. The reader opens
+// either a scope, given { scopeId }, or a look-up that moves no scope, given { surah, ayah }.
+import { VERSE_COUNT } from '../../constants/quranMetadata';
+import { getSurahRange, getVerseIndex, getVerseReference, isInRange, isValidVerse } from './verseReference';
+
+export const FULL_SCOPE_ID = 'full';
+export const FEATURED_SURAHS = { kahf: 18, baqarah: 2 };
+export const SCOPE_IDS = [FULL_SCOPE_ID, ...Object.keys(FEATURED_SURAHS)];
+
+export function getScopeRange(scopeId) {
+  return scopeId === FULL_SCOPE_ID
+    ? { first: 0, last: VERSE_COUNT - 1 }
+    : getSurahRange(FEATURED_SURAHS[scopeId]);
+}
+
+export function getScopeStart(scopeId) {
+  return getVerseReference(getScopeRange(scopeId).first);
+}
+
+export function isInScope(scopeId, reference) {
+  return isValidVerse(reference) && isInRange(getVerseIndex(reference), getScopeRange(scopeId));
+}
+
+/** Returns the fraction of the scope's verses that precede its position. */
+export function getScopeProgress(scope) {
+  const { first, last } = getScopeRange(scope.id);
+  return (getVerseIndex(scope) - first) / (last - first + 1);
+}
+
+export function isScopeStarted(scope) {
+  return getScopeProgress(scope) > 0;
+}
+
+/** Returns what a row of the surah list opens: a scope if one has its position there, else a look-up. */
+export function getSurahTarget(surahNumber, fullScope) {
+  const featuredScopeId = SCOPE_IDS.find((scopeId) => FEATURED_SURAHS[scopeId] === surahNumber);
+  if (featuredScopeId) return { scopeId: featuredScopeId };
+  return fullScope.surah === surahNumber ? { scopeId: FULL_SCOPE_ID } : { surah: surahNumber, ayah: 1 };
+}
