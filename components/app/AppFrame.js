@@ -1,0 +1,34 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { MAX_COLUMN_WIDTH } from '../../constants/scales';
+import { createThemedStyles, usePalette } from '../../hooks/useTheme';
+import RtlView from '../layout/RtlView';
+
+/** The themed, right-to-left root: a centred column that replaces the splash screen. */
+export default function AppFrame({ children }) {
+  const styles = useStyles();
+  const palette = usePalette();
+
+  useEffect(() => {
+    setBackgroundColorAsync(palette.page);
+  }, [palette]);
+  useEffect(() => {
+    hideSplash();
+  }, []);
+
+  return (
+    <RtlView style={styles.root}>
+      {/* The header behind the status bar is dark in both themes. */}
+      <StatusBar style="light" />
+      <View style={styles.column}>{children}</View>
+    </RtlView>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  root: { flex: 1, alignItems: 'center', backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, overflow: 'hidden' },
+}));

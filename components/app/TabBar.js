@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../constants/scales';
+import { createThemedStyles } from '../../hooks/useTheme';
+import Touchable from '../controls/Touchable';
+import Icon from '../ornaments/Icon';
+import AppText from '../text/AppText';
+
+export default function TabBar({ tabs }) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom }]}>
+      {tabs.map(({ testID, label, icon, isSelected, onPress }) => (
+        <Touchable
+          key={testID}
+          testID={testID}
+          role="tab"
+          aria-label={label}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={styles.tab}
+        >
+          <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <Icon name={icon} size={20} color={isSelected ? 'onBrand' : 'muted'} />
+          </View>
+          <AppText
+            variant={isSelected ? 'captionBold' : 'caption'}
+            color={isSelected ? 'ink' : 'muted'}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: SPACE.xs },
+  pill: {
+    width: 54,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.lg,
+    backgroundColor: palette.card,
+  },
+  selectedPill: { backgroundColor: palette.brand },
+}));

@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../constants/scales';
+
+/** The base of every control: a button role, a thumb-sized target, and pressed and disabled looks. */
+export default function Touchable({ role = 'button', disabled, style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,25 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import PALETTES from '../constants/palettes.json';
+
+const PaletteContext = createContext(PALETTES.light);
+
+export function ThemeProvider({ themeName, children }) {
+  const systemThemeName = useColorScheme() === 'dark' ? 'night' : 'light';
+  const palette = PALETTES[themeName === 'system' ? systemThemeName : themeName];
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+export function usePalette() {
+  return useContext(PaletteContext);
+}
+
+/** Returns a hook that gives the StyleSheet of `defineStyles(palette)`, created once per palette. */
+export function createThemedStyles(defineStyles) {
+  const stylesByPalette = new Map();
+  return function useStyles() {
+    const palette = usePalette();
+    if (!stylesByPalette.has(palette)) stylesByPalette.set(palette, StyleSheet.create(defineStyles(palette)));
+    return stylesByPalette.get(palette);
+  };
+}
