@@ -1,0 +1,3 @@
+const { name, slug, scheme, version, web } = require('../app.config');
+
+module.exports = { name, slug, scheme, version, platforms: ['web'], web: { ...web, favicon: undefined } };
