@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer may import only the layers after it.
@@ -58,7 +58,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/*.config.js', 'plugins/**', 'scripts/**', 'e2e/**', '__tests__/**'],
+    files: ['*.config.{js,mjs}', 'dev/*.config.js', 'plugins/**', 'scripts/**', 'e2e/**', '__tests__/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['__tests__/**'], languageOptions: { globals: globals.jest } },
