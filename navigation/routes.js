@@ -1,4 +1,6 @@
 import { SET_CATEGORIES } from '../constants/adhkarCategories';
+import { SCOPE_IDS } from '../utils/quran/scopes';
+import { parseVerseReference } from '../utils/quran/verseReference';
 
 // Route names match the keys of screens/screenLoaders. A `path` is the same in a browser and under aasal://.
 
@@ -8,6 +10,7 @@ export const TAB_ROUTES = {
   Home: { path: '', icon: 'home' },
   Adhkar: { path: 'adhkar', icon: 'list' },
   Counter: { path: 'counter', icon: 'beads' },
+  Quran: { path: 'quran', icon: 'book-open' },
   Prayer: { path: 'prayer', icon: 'clock' },
 };
 
@@ -27,6 +30,15 @@ export const STACK_ROUTES = {
   CustomDhikrEditor: { path: 'adhkar/custom/edit', tab: 'Adhkar' },
   Sequences: { path: 'sequences', tab: 'Counter' },
   SequenceEditor: { path: 'sequences/edit', tab: 'Counter' },
+  QuranScope: { path: 'quran/:scopeId', tab: 'Quran', isValid: ({ scopeId }) => SCOPE_IDS.includes(scopeId) },
+  QuranLookup: {
+    path: 'quran/:surah/:ayah',
+    tab: 'Quran',
+    isValid: (params) => parseVerseReference(params) !== null,
+  },
+  QuranSearch: { path: 'quran/search', tab: 'Quran' },
+  Bookmarks: { path: 'quran/bookmarks', tab: 'Quran' },
+  ReadingPlan: { path: 'quran/plan', tab: 'Quran' },
   Qibla: { path: 'qibla', tab: 'Prayer' },
   Location: { path: 'prayer/location', tab: 'Prayer' },
   MonthTable: { path: 'prayer/month', tab: 'Prayer' },

@@ -1,6 +1,8 @@
 import { parse } from 'valibot';
 import { CATEGORIES } from '../constants/adhkarCategories';
 import { isValidDate } from '../utils/dates';
+import { SCOPE_IDS } from '../utils/quran/scopes';
+import * as quranSchemas from './quran/quranSchemas';
 import * as schemas from './schemas';
 
 // A record is one stored value. Its name is a slice's key in the state ("settings"), or that key and an id
@@ -18,11 +20,16 @@ const SINGLE_RECORDS = {
   sequences: schemas.sequencesSchema,
   favourites: schemas.favouritesSchema,
   customAdhkar: schemas.customAdhkarSchema,
+  lastRead: quranSchemas.lastReadSchema,
+  bookmarks: quranSchemas.bookmarksSchema,
+  passedVerses: quranSchemas.passedVersesSchema,
+  readingPlan: quranSchemas.readingPlanSchema,
 };
 
 /** The records of `ids` load at start-up. Those accepted by `isValidId` load on demand. */
 const KEYED_RECORDS = {
   progress: { ids: CATEGORIES, getSchema: () => schemas.progressSchema },
+  scope: { ids: SCOPE_IDS, getSchema: quranSchemas.createScopeSchema },
   log: { ids: [], isValidId: isValidDate, getSchema: schemas.createLogSchema },
 };
 

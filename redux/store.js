@@ -1,5 +1,5 @@
 import { combineReducers, configureStore, isAnyOf } from '@reduxjs/toolkit';
-import { backupRestored, setCompleted } from './actions';
+import { backupRestored, scopeCompleted, scopeRelocated, setCompleted, versesPassed } from './actions';
 import customAdhkar from './adhkar/customAdhkarSlice';
 import favourites from './adhkar/favouritesSlice';
 import progress from './adhkar/progressSlice';
@@ -9,6 +9,11 @@ import counter, { repairCounter } from './counter/counterSlice';
 import sequences from './counter/sequencesSlice';
 import { createPersistence } from './persistence';
 import location from './prayer/locationSlice';
+import bookmarks from './quran/bookmarksSlice';
+import lastRead from './quran/lastReadSlice';
+import passedVerses from './quran/passedVersesSlice';
+import readingPlan from './quran/readingPlanSlice';
+import scope from './quran/scopeSlice';
 import { createStateFromRecords, findChangedRecords, FORMAT_VERSION, STARTUP_RECORD_NAMES } from './records';
 import session, { saveFailingChanged } from './sessionSlice';
 import settings from './settingsSlice';
@@ -29,10 +34,15 @@ const reduceSlices = combineReducers({
   log,
   streak,
   badges,
+  scope,
+  lastRead,
+  bookmarks,
+  passedVerses,
+  readingPlan,
 });
 
 const isAlreadyStored = isAnyOf(logsLoaded, backupRestored);
-const needsAtomicWrite = isAnyOf(setCompleted);
+const needsAtomicWrite = isAnyOf(setCompleted, scopeCompleted, scopeRelocated, versesPassed);
 
 /** Resolves references between records, which a single record's schema cannot check. */
 function repairState(state) {

@@ -7,6 +7,7 @@ import ShortcutCard from '../components/home/ShortcutCard';
 import Row from '../components/layout/Row';
 import Screen from '../components/layout/Screen';
 import ZoneChangeBanner from '../components/prayer/ZoneChangeBanner';
+import QuranHomeCard from '../components/quran/QuranHomeCard';
 import { DAILY_CATEGORIES, LOG_FIELD_BY_CATEGORY } from '../constants/adhkarCategories';
 import { translate } from '../locales/translate';
 import { selectLocation } from '../redux/prayer/locationSlice';
@@ -57,6 +58,7 @@ export default function HomeScreen({ navigation }) {
           <DailySet key={category} category={category} onPress={() => openSet(category)} />
         ))}
       </Row>
+      <QuranHomeCard today={today} />
       <Row canWrap style={styles.cards}>
         <ShortcutCard
           icon="compass"

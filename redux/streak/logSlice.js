@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { LOG_FIELD_BY_CATEGORY } from '../../constants/adhkarCategories';
-import { beadCounted, beadUndone, setCompleted } from '../actions';
+import { beadCounted, beadUndone, setCompleted, versesPassed } from '../actions';
 import { createStateFromRecords } from '../records';
 import { selectToday } from '../sessionSlice';
 
@@ -21,6 +21,9 @@ const logSlice = createSlice({
       })
       .addCase(beadUndone, (state, { payload: { date } }) => {
         state[date].beads = Math.max(0, state[date].beads - 1);
+      })
+      .addCase(versesPassed, (state, { payload: { date, addedCount } }) => {
+        state[date].quranVerses += addedCount;
       });
   },
 });

@@ -10,6 +10,9 @@ import {
   isValidVerse,
 } from './verseReference';
 
+// A prefix such as ال starts most surah names.
+const MAX_DESTINATION_COUNT = 5;
+
 const PART_KINDS = {
   page: { count: PAGE_COUNT, getRange: getPageRange, keyword: /^(ص|(ال)?صفحه)$/ },
   surah: { count: SURAHS.length, getRange: getSurahRange, keyword: /^(ال)?سوره$/ },
@@ -89,6 +92,6 @@ export function findDestinations(query) {
   const name = (text.match(/[^\d ]+/g) ?? []).join(' ').replace(AYAH_SUFFIX, '').replace(SURAH_PREFIX, '');
 
   const candidates = listCandidates(name, numbers);
-  const destinations = candidates.filter((candidate) => candidate.reference);
+  const destinations = candidates.filter((candidate) => candidate.reference).slice(0, MAX_DESTINATION_COUNT);
   return { destinations, rangeError: destinations.length === 0 ? (candidates[0] ?? null) : null };
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../dates';
 import { sumNumbers } from '../numbers';
 import { getSurahRange, getVerseReference } from './verseReference';
 
-export const SCROLL_SPEED = { min: 1, max: 10, initial: 4 };
+export const SCROLL_SPEED = { min: 1, max: 10 };
 
 // Each speed is about a fifth faster than the one before: a juz takes from 65 minutes down to 13.
 const WORDS_PER_MINUTE = [40, 48, 58, 70, 84, 100, 120, 142, 168, 200];

@@ -21,19 +21,19 @@ export function isInScope(scopeId, reference) {
   return isValidVerse(reference) && isInRange(getVerseIndex(reference), getScopeRange(scopeId));
 }
 
-/** Returns the fraction of the scope's verses that precede its position. */
-export function getScopeProgress(scope) {
-  const { first, last } = getScopeRange(scope.id);
-  return (getVerseIndex(scope) - first) / (last - first + 1);
+/** Counts the verses before a position and in all: of its scope, or of its surah for a look-up. */
+export function getReadingProgress({ scopeId, surah, ayah }) {
+  const { first, last } = scopeId ? getScopeRange(scopeId) : getSurahRange(surah);
+  return { readCount: getVerseIndex({ surah, ayah }) - first, verseCount: last - first + 1 };
 }
 
 export function isScopeStarted(scope) {
-  return getScopeProgress(scope) > 0;
+  return getVerseIndex(scope) > getScopeRange(scope.id).first;
 }
 
 /** Returns what a row of the surah list opens: a scope if one has its position there, else a look-up. */
-export function getSurahTarget(surahNumber, fullScope) {
+export function getSurahTarget(surahNumber, fullScopeSurah) {
   const featuredScopeId = SCOPE_IDS.find((scopeId) => FEATURED_SURAHS[scopeId] === surahNumber);
   if (featuredScopeId) return { scopeId: featuredScopeId };
-  return fullScope.surah === surahNumber ? { scopeId: FULL_SCOPE_ID } : { surah: surahNumber, ayah: 1 };
+  return fullScopeSurah === surahNumber ? { scopeId: FULL_SCOPE_ID } : { surah: surahNumber, ayah: 1 };
 }

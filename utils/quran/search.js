@@ -4,6 +4,8 @@ import { foldSearchText } from '../searchText';
 const WEAK_CHARACTERS = '[اويء ]';
 // Shorter consonant skeletons match unrelated words.
 const MIN_SKELETON_LENGTH = 5;
+// A verse marker, a closing quotation bracket or a bracketed number.
+const END_OF_PASTED_VERSE = /[\u06dd\ufd3e]|[\ufd3f(][\d٠-٩]/;
 
 const countSpaces = (text) => text.split(' ').length - 1;
 
@@ -29,8 +31,8 @@ function findApproximateMatches(searchIndex, phrase) {
  * verse's entry in `searchIndex`. Approximate matches are returned only when there is no exact one.
  */
 export function searchVerses(searchIndex, query) {
-  // A pasted verse may end with its number. Folding leaves no regular expression syntax in the phrase.
-  const phrase = foldSearchText(query).replace(/ \d+$/, '');
+  // Folding leaves no regular expression syntax in the phrase.
+  const phrase = foldSearchText(query.split(END_OF_PASTED_VERSE)[0]);
   if (phrase === '') return { matches: [], isApproximate: false };
 
   const exactMatches = findMatches(searchIndex, new RegExp(phrase));

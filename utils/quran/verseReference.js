@@ -1,6 +1,7 @@
 // A verse is addressed by a reference { surah, ayah } in records and links, and by its index in mushaf
 // order (0 to 6235) in calculations. A range { first, last } holds indexes and includes both ends.
 import { JUZ_STARTS, PAGE_STARTS, SURAHS, VERSE_COUNT } from '../../constants/quranMetadata';
+import { parseInteger } from '../numbers';
 
 function listSurahStarts() {
   const starts = [0];
@@ -28,6 +29,12 @@ export function getSurah(surahNumber) {
 export function isValidVerse({ surah, ayah }) {
   const ayahCount = Number.isInteger(surah) ? (getSurah(surah)?.ayahCount ?? 0) : 0;
   return Number.isInteger(ayah) && ayah >= 1 && ayah <= ayahCount;
+}
+
+/** Parses route params, which are strings when they come from a link. Returns null for no such verse. */
+export function parseVerseReference(params) {
+  const [surah, ayah] = [params.surah, params.ayah].map((value) => parseInteger(String(value), 1, Infinity));
+  return isValidVerse({ surah, ayah }) ? { surah, ayah } : null;
 }
 
 export function getVerseIndex({ surah, ayah }) {

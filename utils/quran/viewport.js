@@ -3,6 +3,7 @@
 //   verseOffsets  the top of each verse's first line, relative to `top`
 //   textBottom    the bottom of the last line, relative to `top`
 //   lineHeight
+import { getPageNumber } from './verseReference';
 
 // A single scroll event that moves further than this many viewport heights is a jump, not reading.
 const JUMP_VIEWPORT_COUNT = 3;
@@ -68,7 +69,8 @@ export function describeViewport({ fragments, scrollOffset, height, currentVerse
   const isTextBottomVisible = bottomFragment.top + bottomFragment.textBottom <= scrollOffset + height;
   return {
     verseIndex: findVerseOnLine(topFragment, topOffset, currentVerseIndex),
-    bottomFragmentStart: bottomFragment.first,
+    // The first page whose last line has not come into view.
+    nextPage: getPageNumber(isTextBottomVisible ? bottomFragment.last + 1 : bottomFragment.first),
     isLastVerseVisible: findLastStartedVerse(bottomFragment, bottomOffset) === range.last,
     isEndVisible: bottomFragment.last === range.last && isTextBottomVisible,
   };

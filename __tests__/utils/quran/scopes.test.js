@@ -1,4 +1,4 @@
-import { getScopeProgress, getSurahTarget, isInScope } from '../../../utils/quran/scopes';
+import { getReadingProgress, getSurahTarget, isInScope } from '../../../utils/quran/scopes';
 
 test.each([
   ['kahf', 18, 110, true],
@@ -9,21 +9,23 @@ test.each([
   expect(isInScope(scopeId, { surah, ayah })).toBe(expected);
 });
 
-test('getScopeProgress counts the verses before the position', () => {
-  expect(getScopeProgress({ id: 'kahf', surah: 18, ayah: 1 })).toBe(0);
-  expect(getScopeProgress({ id: 'kahf', surah: 18, ayah: 56 })).toBe(0.5);
+test.each([
+  ['full', { readCount: 16, verseCount: 6236 }],
+  [null, { readCount: 9, verseCount: 286 }],
+])('getReadingProgress at 2:10 with scopeId %p is %j', (scopeId, expected) => {
+  expect(getReadingProgress({ scopeId, surah: 2, ayah: 10 })).toEqual(expected);
 });
 
 describe('getSurahTarget', () => {
   test('opens a featured surah in its own scope, even when the whole-Quran position is there', () => {
-    expect(getSurahTarget(2, { surah: 2, ayah: 30 })).toEqual({ scopeId: 'baqarah' });
+    expect(getSurahTarget(2, 2)).toEqual({ scopeId: 'baqarah' });
   });
 
   test('resumes the whole-Quran scope from the surah that holds its position', () => {
-    expect(getSurahTarget(5, { surah: 5, ayah: 20 })).toEqual({ scopeId: 'full' });
+    expect(getSurahTarget(5, 5)).toEqual({ scopeId: 'full' });
   });
 
   test('looks up any other surah', () => {
-    expect(getSurahTarget(67, { surah: 5, ayah: 20 })).toEqual({ surah: 67, ayah: 1 });
+    expect(getSurahTarget(67, 5)).toEqual({ surah: 67, ayah: 1 });
   });
 });

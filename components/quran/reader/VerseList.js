@@ -1,0 +1,104 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FONT_SCALE, LINE_HEIGHT_RATIOS, READING_FONT_SIZE, SPACE } from '../../../constants/scales';
+import { useAutoScroll } from '../../../hooks/quran/useAutoScroll';
+import { useVerseTracking } from '../../../hooks/quran/useVerseTracking';
+import { listFragments } from '../../../utils/quran/fragments';
+import { isInRange } from '../../../utils/quran/verseReference';
+import FragmentText from './FragmentText';
+import PageFooter from './PageFooter';
+
+const ESTIMATED_FRAGMENT_HEIGHT = 1500;
+const MIN_LINE_HEIGHT = Math.floor(READING_FONT_SIZE * FONT_SCALE.min * LINE_HEIGHT_RATIOS.quran);
+
+const getFragmentKey = (fragment) => String(fragment.first);
+
+/**
+ * The verses of `range`, opened at the `verseIndex` given on mount. `children` follow the last verse.
+ * Remount it to jump, and whenever the text would wrap differently.
+ */
+export default function VerseList({
+  verseTexts,
+  range,
+  verseIndex,
+  highlightedVerseIndex,
+  portion,
+  autoScroll,
+  onViewportChange,
+  onSelectVerse,
+  children,
+}) {
+  const [initialVerseIndex] = useState(verseIndex);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const fragments = useMemo(() => listFragments(range), [range]);
+  const { listRef, listProps, isPositioned, getGeometry, handleFragmentLayout } = useVerseTracking({
+    range,
+    fragments,
+    initialVerseIndex,
+    onViewportChange,
+  });
+  const { isActive, speed, pauseScroll } = autoScroll;
+  useAutoScroll({
+    listRef,
+    getGeometry,
+    verseTexts,
+    range,
+    speed,
+    isActive: isActive && isPositioned,
+    onEnd: pauseScroll,
+  });
+
+  const renderFragment = ({ item: fragment, index }) => {
+    const isLast = fragment.last === range.last;
+    return (
+      <View style={styles.fragment}>
+        <FragmentText
+          verseTexts={verseTexts}
+          fragment={fragment}
+          index={index}
+          highlightedVerseIndex={isInRange(highlightedVerseIndex, fragment) ? highlightedVerseIndex : null}
+          onSelectVerse={onSelectVerse}
+          onLayoutChange={handleFragmentLayout}
+        />
+        {/* The space after the last line lets that line scroll to the top. */}
+        <View style={isLast && { minHeight: height - MIN_LINE_HEIGHT }}>
+          <PageFooter fragment={fragment} portion={portion} />
+          {isLast && children}
+        </View>
+      </View>
+    );
+  };
+
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      onTouchStart={pauseScroll}
+      onMouseDown={pauseScroll}
+      style={[styles.fill, !isPositioned && styles.hidden]}
+    >
+      <LegendList
+        ref={listRef}
+        testID="quran-text"
+        data={fragments}
+        extraData={renderFragment}
+        renderItem={renderFragment}
+        keyExtractor={getFragmentKey}
+        estimatedItemSize={ESTIMATED_FRAGMENT_HEIGHT}
+        recycleItems={false}
+        showsVerticalScrollIndicator={false}
+        // A tap on the iOS status bar would lose the reading position.
+        scrollsToTop={false}
+        onUserScroll={pauseScroll}
+        style={styles.fill}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  fragment: { paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,111 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { findFragmentIndex } from '../../utils/quran/fragments';
+import { describeViewport, findPassedRange } from '../../utils/quran/viewport';
+
+/** Combines the list's item positions with the text layouts into the measured fragments of viewport.js. */
+function readGeometry(list, fragments, layoutsByIndex) {
+  const { scroll, scrollLength, positionAtIndex, sizeAtIndex } = list.getState();
+  const measuredFragments = [...layoutsByIndex]
+    .map(([index, layout]) => ({
+      ...fragments[index],
+      ...layout,
+      index,
+      top: positionAtIndex(index),
+      height: sizeAtIndex(index),
+    }))
+    .filter(({ height }) => height > 0)
+    .sort((first, second) => first.index - second.index);
+  return {
+    fragments: measuredFragments,
+    scrollOffset: scroll,
+    height: scrollLength,
+    getFragmentTop: positionAtIndex,
+  };
+}
+
+/**
+ * Scrolls a list of `fragments` to the first line of `initialVerseIndex`, and from then on calls
+ * `onViewportChange(viewport, { hasMoved, passedRange })` whenever the list scrolls or is measured.
+ */
+export function useVerseTracking({ range, fragments, initialVerseIndex, onViewportChange }) {
+  const listRef = useRef(null);
+  const layoutsByIndex = useRef(new Map());
+  const previousReport = useRef(null);
+  const [isListReady, setIsListReady] = useState(false);
+  const [initialOffset, setInitialOffset] = useState(null);
+  const [isPositioned, setIsPositioned] = useState(false);
+  const [layoutCount, setLayoutCount] = useState(0);
+  const initialIndex = findFragmentIndex(fragments, initialVerseIndex);
+
+  const getGeometry = useCallback(
+    () => readGeometry(listRef.current, fragments, layoutsByIndex.current),
+    [fragments],
+  );
+
+  const handleFragmentLayout = useCallback(
+    (index, layout) => {
+      if (!layout) {
+        layoutsByIndex.current.delete(index);
+        return;
+      }
+      layoutsByIndex.current.set(index, layout);
+      setLayoutCount((count) => count + 1);
+
+      if (index === initialIndex) {
+        // The first verse of a fragment opens with the surah heading above it, if there is one.
+        const versePosition = initialVerseIndex - fragments[index].first;
+        setInitialOffset(versePosition === 0 ? 0 : layout.verseOffsets[versePosition]);
+      }
+    },
+    [fragments, initialIndex, initialVerseIndex],
+  );
+
+  useEffect(() => {
+    if (isPositioned || !isListReady || initialOffset === null) return;
+    listRef.current
+      .scrollToIndex({ index: initialIndex, viewOffset: -initialOffset, animated: false })
+      .then(() => setIsPositioned(true));
+  }, [isPositioned, isListReady, initialIndex, initialOffset]);
+
+  const reportViewport = useCallback(() => {
+    if (!isPositioned) return;
+
+    const geometry = getGeometry();
+    const { scrollOffset, height, getFragmentTop } = geometry;
+    const previous = previousReport.current;
+    const previousVerseIndex = previous?.verseIndex ?? initialVerseIndex;
+    const viewport = describeViewport({ ...geometry, range, currentVerseIndex: previousVerseIndex });
+    if (!viewport) return;
+
+    // Content offsets shift as estimated heights are measured, so distance is taken within a fragment.
+    const distance = previous
+      ? Math.round(scrollOffset - getFragmentTop(previous.index) - previous.offset)
+      : 0;
+    const hasMoved = distance !== 0;
+    if (!previous || hasMoved) {
+      const index = findFragmentIndex(fragments, viewport.verseIndex);
+      previousReport.current = {
+        verseIndex: viewport.verseIndex,
+        index,
+        offset: scrollOffset - getFragmentTop(index),
+      };
+    }
+    const passedRange = findPassedRange({ previousVerseIndex, viewport, distance, height, range });
+    onViewportChange(viewport, { hasMoved, passedRange });
+  }, [isPositioned, getGeometry, fragments, range, initialVerseIndex, onViewportChange]);
+
+  // A fast scroll can end over a fragment that is measured only afterwards.
+  useEffect(reportViewport, [reportViewport, layoutCount]);
+
+  return {
+    listRef,
+    isPositioned,
+    getGeometry,
+    handleFragmentLayout,
+    listProps: {
+      initialScrollIndex: initialIndex,
+      onReady: () => setIsListReady(true),
+      onScroll: reportViewport,
+    },
+  };
+}
