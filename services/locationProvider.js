@@ -1,13 +1,28 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  enableNetworkProviderAsync,
+  getCurrentPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { Platform } from 'react-native';
 
 const TIMEOUT_MS = 10_000;
 /** GeolocationPositionError.PERMISSION_DENIED */
 const WEB_PERMISSION_DENIED = 1;
 
+const OPTIONS_BY_PLATFORM = {
+  // Below High, Android leaves GPS off and finds no position offline. The settings dialog asks for network
+  // location, and declining it fails a request that GPS could answer.
+  android: { accuracy: Accuracy.High, mayShowUserSettingsDialog: false },
+  // iOS waits until it reaches the requested accuracy. Balanced is 100 m; High, 10 m, is slow indoors.
+  ios: { accuracy: Accuracy.Balanced },
+  // The default accepts a cached position of any age.
+  web: { maximumAge: 0 },
+};
+
 async function readPosition() {
-  // Without maximumAge, the web implementation accepts a cached position of any age.
-  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High, maximumAge: 0 });
+  const { coords } = await getCurrentPositionAsync(OPTIONS_BY_PLATFORM[Platform.OS]);
   return { lat: coords.latitude, lon: coords.longitude };
 }
 
@@ -21,6 +36,9 @@ export const locationProvider = {
       if (Platform.OS !== 'web' && !(await requestForegroundPermissionsAsync()).granted) {
         return { refusal: 'denied' };
       }
+      // Shows Android's "turn on location" dialog, and rejects if the user declines.
+      if (Platform.OS === 'android' && !(await hasServicesEnabledAsync())) await enableNetworkProviderAsync();
+
       const timeout = new Promise((resolve) => {
         timer = setTimeout(() => resolve({ refusal: 'timeout' }), TIMEOUT_MS);
       });

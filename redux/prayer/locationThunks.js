@@ -1,7 +1,9 @@
+import { createAsyncThunk } from '@reduxjs/toolkit';
 import { cityDataResource } from '../../constants/cities';
 import { NO_ADJUSTMENTS } from '../../constants/prayerMethods';
 import { translate } from '../../locales/translate';
-import { createCities, findNearestCity } from '../../utils/prayer/cities';
+import { findNearestCity } from '../../utils/prayer/cities';
+import { hasAdjustments } from '../../utils/prayer/config';
 import { getDistanceKm } from '../../utils/prayer/geometry';
 import { isKnownTimeZone } from '../../utils/timeZones';
 import { noticeShown } from '../sessionSlice';
@@ -19,11 +21,11 @@ function isAnotherCity(previous, next) {
 /** Adjustments, and a method that was fitted to a mosque, hold for one city only. */
 const dropLocalAdjustments = () => (dispatch, getState) => {
   const { adjustments, mosqueMatched } = selectSettings(getState());
-  if (!mosqueMatched && Object.values(adjustments).every((minutes) => minutes === 0)) return;
+  if (!mosqueMatched && !hasAdjustments(adjustments)) return;
 
   const methodChanges = mosqueMatched ? { method: 'auto', asr: 'auto', mosqueMatched: false } : {};
   dispatch(settingsChanged({ ...methodChanges, adjustments: NO_ADJUSTMENTS }));
-  dispatch(noticeShown(translate('location.adjustmentsDropped')));
+  dispatch(noticeShown(translate(mosqueMatched ? 'location.matchDropped' : 'location.adjustmentsDropped')));
 };
 
 const changeLocation = (location) => (dispatch, getState) => {
@@ -36,12 +38,20 @@ export function chooseCity({ lat, lon, name, tz, country }) {
   return changeLocation({ lat, lon, name, source: 'manual', tz, country });
 }
 
-/** Stores a `{ lat, lon }` fix from the LocationProvider. */
-export const applyDevicePosition =
-  (position) =>
-  async (dispatch, getState, { clock }) => {
+/**
+ * Stores a fix from the LocationProvider, unless the request is aborted or the location changes first.
+ * A refusal is the payload of the rejected action.
+ */
+export const locateDevice = createAsyncThunk(
+  'location/locateDevice',
+  async (_, { dispatch, getState, extra: { clock, locationProvider }, rejectWithValue, signal }) => {
+    const locationAtStart = selectLocation(getState());
+    const [position, cityData] = await Promise.all([locationProvider.getPosition(), cityDataResource.load()]);
+    if (position.refusal) throw rejectWithValue(position.refusal);
+    if (signal.aborted || selectLocation(getState()) !== locationAtStart) return;
+
     const phoneZone = clock.getTimeZone();
-    const nearestCity = findNearestCity(createCities(await cityDataResource.load()), position, phoneZone);
+    const nearestCity = findNearestCity(cityData, position, phoneZone);
     dispatch(
       changeLocation({
         lat: position.lat,
@@ -52,4 +62,5 @@ export const applyDevicePosition =
         country: nearestCity.country,
       }),
     );
-  };
+  },
+);

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import 'moment-timezone/moment-timezone-utils';
 import { FALLBACK_METHOD_ID, METHOD_IDS, PRAYER_METHODS } from '../../constants/prayerMethods';
 import { addDays } from '../../utils/dates';
+import { createCitySearchKey, parseCityRow } from '../../utils/prayer/cities';
 import { readDataFile } from './dataFiles';
 
 const FIRST_YEAR = 2015;
@@ -29,9 +30,9 @@ function buildHijriTable() {
 }
 
 /** Maps a zone to the country of its largest city, for the countries that do not use the fallback method. */
-function buildZoneCountries() {
+function buildZoneCountries(cities) {
   const countryByZone = {};
-  for (const [, , country, , , tz] of readDataFile('cities.json')) countryByZone[tz] ??= country;
+  for (const { country, tz } of cities) countryByZone[tz] ??= country;
 
   const nationalMethodIds = METHOD_IDS.filter((id) => id !== FALLBACK_METHOD_ID);
   const countries = nationalMethodIds.flatMap((id) => PRAYER_METHODS[id].countries);
@@ -41,9 +42,11 @@ function buildZoneCountries() {
 }
 
 export function buildCalendarFiles() {
+  const cities = readDataFile('cities.json').map(parseCityRow);
   return {
     'time-zones.json': buildTimeZones(),
     'hijri-months.json': buildHijriTable(),
-    'zone-countries.json': buildZoneCountries(),
+    'zone-countries.json': buildZoneCountries(cities),
+    'city-search-keys.json': cities.map(createCitySearchKey),
   };
 }

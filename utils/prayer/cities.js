@@ -1,72 +1,69 @@
 import { foldSearchText } from '../searchText';
 import { getDistanceKm } from './geometry';
 
-const MAX_RESULT_COUNT = 30;
+// `cityData` is the value of constants/cities. Its rows are sorted by population, largest first.
+
+const MAX_RESULT_COUNT = 20;
 /** Jerusalem's rows show no country, and use this country's method. */
 const UNLABELLED_COUNTRY = 'PS';
 /** Listed, by Latin name, before anything is typed. */
-const SUGGESTED_NAMES = ['Makkah', 'Madinah'];
+const HOLY_CITY_NAMES = ['Makkah', 'Madinah'];
+/** The Arabic article, and its transliterations: Al Ain, El Jadida, Az Zarqa, Ash Shihr. */
+const ARTICLE = /(^| )(ال|[ae](?:[dlnrstz]|sh) )(?=\S)/g;
 
-/** Expands the rows of cities.json, which are sorted by population, largest first. */
-export function createCities({ rows, countryNames }) {
-  return rows.map(([name, latinName, countryCode, lat, lon, tz, , , aliases = []]) => ({
-    id: `${countryCode}:${name}`,
-    name,
-    latinName,
-    aliases,
-    country: countryCode || UNLABELLED_COUNTRY,
-    countryName: countryNames[countryCode] ?? '',
-    lat,
-    lon,
-    tz,
-  }));
+/** `countryCode` is the country that is displayed, and `country` the one whose method applies. */
+export function parseCityRow([name, latinName, countryCode, lat, lon, tz, , , aliases = []]) {
+  return { name, latinName, aliases, countryCode, country: countryCode || UNLABELLED_COUNTRY, lat, lon, tz };
 }
 
 /** Prefers cities of the zone `tz`, because the nearest city overall may lie across a border. */
-export function findNearestCity(cities, position, tz) {
+export function findNearestCity(cityData, position, tz) {
+  const cities = cityData.rows.map(parseCityRow);
   const zoneCities = cities.filter((city) => city.tz === tz);
   return (zoneCities.length > 0 ? zoneCities : cities)
     .map((city) => ({ city, distanceKm: getDistanceKm(city, position) }))
     .reduce((nearest, candidate) => (candidate.distanceKm < nearest.distanceKm ? candidate : nearest)).city;
 }
 
-const removeArticles = (foldedText) => foldedText.replace(/(^| )(ال|al |el )(?=\S)/g, '$1');
+const removeArticles = (foldedText) => foldedText.replace(ARTICLE, '$1');
 
-/** Each key has the form "| name | other name |", so one `includes` tests a whole name, its start or a word's. */
-export function createCityIndex(cities) {
-  const countryKeys = {};
-  return cities.map((city) => {
-    const names = [city.name, city.latinName, ...city.aliases].map(foldSearchText);
-    const spellings = names.flatMap((name) => [name, removeArticles(name), name.replaceAll(' ', '')]);
-    countryKeys[city.countryName] ??= foldSearchText(city.countryName);
-    return {
-      city,
-      key: `| ${[...new Set(spellings)].join(' | ')} |`,
-      countryKey: countryKeys[city.countryName],
-    };
-  });
+/** A key has the form "| name | other name |", so one `includes` tests a whole name, its start or a word's. */
+export function createCitySearchKey({ name, latinName, aliases }) {
+  const spellings = [name, latinName, ...aliases]
+    .map(foldSearchText)
+    .flatMap((spelling) => [spelling, removeArticles(spelling), spelling.replaceAll(' ', '')]);
+  return `| ${[...new Set(spellings)].join(' | ')} |`;
+}
+
+export function createCityIndex({ rows, searchKeys, countryNames }) {
+  const countryKeys = Object.entries(countryNames).map(([code, name]) => [code, foldSearchText(name)]);
+  return { cities: rows.map(parseCityRow), searchKeys, countryKeys: new Map(countryKeys) };
 }
 
 /** Ranks whole names, then name starts, word starts and other matches; by population within each rank. */
-export function searchCities(index, query) {
-  const typed = foldSearchText(query);
-  if (typed === '') return [];
+export function searchCities({ cities, searchKeys, countryKeys }, query) {
+  const foldedQuery = foldSearchText(query);
+  if (foldedQuery === '') return [];
 
-  const bare = removeArticles(typed);
-  const words = bare.split(' ');
-  const patterns = [`| ${bare} |`, `| ${typed}`, `| ${bare}`, ` ${bare}`, bare];
+  const bareQuery = removeArticles(foldedQuery);
+  const joinedPattern = `| ${foldedQuery.replaceAll(' ', '')}`;
+  const patterns = [`| ${bareQuery} |`, joinedPattern, `| ${bareQuery}`, ` ${bareQuery}`];
+  const words = bareQuery.split(' ');
   const citiesByRank = [...patterns.map(() => []), []];
-  for (const { city, key, countryKey } of index) {
-    if (!words.every((word) => key.includes(word) || countryKey.includes(word))) continue;
-    // findIndex returns -1, the last rank, for a match that needs the country name.
+  cities.forEach((city, index) => {
+    const key = searchKeys[index];
+    const countryKey = countryKeys.get(city.countryCode) ?? '';
+    const hasEveryWord = words.every((word) => key.includes(word) || countryKey.includes(word));
+    if (!hasEveryWord && !key.includes(joinedPattern)) return;
+    // findIndex returns -1, the last rank, for a match inside a word or in the country name.
     citiesByRank.at(patterns.findIndex((pattern) => key.includes(pattern))).push(city);
-  }
+  });
   return citiesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }
 
 /** Returns the two holy cities, then the largest cities of the zone `tz`. */
-export function suggestCities(cities, tz) {
-  const holyCities = SUGGESTED_NAMES.map((name) => cities.find((city) => city.latinName === name));
+export function suggestCities({ cities }, tz) {
+  const holyCities = HOLY_CITY_NAMES.map((name) => cities.find((city) => city.latinName === name));
   const zoneCities = cities.filter((city) => city.tz === tz);
   return [...new Set([...holyCities, ...zoneCities])].slice(0, MAX_RESULT_COUNT);
 }

@@ -13,8 +13,12 @@ export function getAutomaticMethod(location) {
   return METHOD_IDS.find((id) => PRAYER_METHODS[id].countries?.includes(country)) ?? FALLBACK_METHOD_ID;
 }
 
-export function getAutomaticAsrRule(location) {
+function getAutomaticAsrRule(location) {
   return HANAFI_COUNTRIES.includes(getCountry(location)) ? 'hanafi' : 'standard';
+}
+
+export function hasAdjustments(adjustments) {
+  return Object.values(adjustments).some((minutes) => minutes !== 0);
 }
 
 /** Returns every input of the prayer time calculation, with the "auto" settings resolved. */

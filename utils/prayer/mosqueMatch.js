@@ -5,34 +5,52 @@ import {
   NO_ADJUSTMENTS,
   PRAYER_NAMES,
 } from '../../constants/prayerMethods';
-import { MINUTE_MS } from '../dates';
+import { getZonedTime, MINUTES_PER_DAY, parseTime } from '../dates';
 import { sumNumbers } from '../numbers';
-import { getPrayerDay } from './prayerDay';
+import { getZone } from '../timeZones';
+import { listPrayerEvents } from './timeline';
+
+/** Returns the "HH:mm" of the five prayers of `date`, by name. */
+export function getAdhanTimes(config, date) {
+  const zone = getZone(config.tz);
+  return Object.fromEntries(
+    listPrayerEvents(config, date).map(({ name, timestamp }) => [name, getZonedTime(timestamp, zone)]),
+  );
+}
+
+/** Returns `endTime - startTime` the shorter way round the clock, so 23:55 to 00:05 is 10. */
+function countMinutesBetween(startTime, endTime) {
+  const minutes = parseTime(endTime) - parseTime(startTime);
+  return minutes - Math.round(minutes / MINUTES_PER_DAY) * MINUTES_PER_DAY;
+}
 
 function evaluateCandidate(config, date, mosqueTimes) {
-  const { times } = getPrayerDay({ ...config, adjustments: NO_ADJUSTMENTS }, date);
+  const times = getAdhanTimes({ ...config, adjustments: NO_ADJUSTMENTS }, date);
   const adjustments = { ...NO_ADJUSTMENTS };
-  for (const name of PRAYER_NAMES) adjustments[name] = (mosqueTimes[name] - times[name]) / MINUTE_MS;
+  for (const name of PRAYER_NAMES) adjustments[name] = countMinutesBetween(times[name], mosqueTimes[name]);
 
-  const errors = Object.values(adjustments).map(Math.abs);
   return {
     match: { method: config.method, asr: config.asr, adjustments },
-    maxError: Math.max(...errors),
-    totalError: sumNumbers(errors),
+    unmatchedNames: PRAYER_NAMES.filter((name) => Math.abs(adjustments[name]) > MAX_ADJUSTMENT_MINUTES),
+    totalMinutes: sumNumbers(Object.values(adjustments).map(Math.abs)),
   };
 }
 
 /**
- * Returns the `{ method, asr, adjustments }` that reproduces `mosqueTimes` (the five adhan timestamps of `date`)
- * with the fewest added minutes, or null if no method is within MAX_ADJUSTMENT_MINUTES of all five.
+ * `mosqueTimes` has the form of getAdhanTimes. Returns `{ match: { method, asr, adjustments } }`, the settings
+ * that reproduce them with the fewest added minutes. If no method is within MAX_ADJUSTMENT_MINUTES of all five,
+ * returns `{ unmatchedNames }`, the prayers that the nearest method misses.
  */
 export function findMosqueMatch(config, date, mosqueTimes) {
   // The sort is stable, so listing the current method first makes it win a tie.
-  const candidates = [...new Set([config.method, ...METHOD_IDS])]
+  const [{ match, unmatchedNames }] = [...new Set([config.method, ...METHOD_IDS])]
     .flatMap((method) =>
       ASR_RULES.map((asr) => evaluateCandidate({ ...config, method, asr }, date, mosqueTimes)),
     )
-    .filter(({ maxError }) => maxError <= MAX_ADJUSTMENT_MINUTES)
-    .sort((first, second) => first.totalError - second.totalError);
-  return candidates[0]?.match ?? null;
+    .sort(
+      (first, second) =>
+        first.unmatchedNames.length - second.unmatchedNames.length ||
+        first.totalMinutes - second.totalMinutes,
+    );
+  return unmatchedNames.length === 0 ? { match } : { unmatchedNames };
 }

@@ -23,10 +23,17 @@ export const listPrayerEvents = memoizeByDate((config, date) => {
   }));
 });
 
+function findLastFajrDate(config, now) {
+  let date = getLocationDate(config, now);
+  while (getPrayerDay(config, date).times.fajr > now) date = addDays(date, -1);
+  while (getPrayerDay(config, addDays(date, 1)).times.fajr <= now) date = addDays(date, 1);
+  return date;
+}
+
 /** Returns `{ current, next }`: the last prayer that has begun at `now`, and the one after it. */
 export function findPrayerPeriod(config, now) {
-  const today = getLocationDate(config, now);
-  const events = [-1, 0, 1].flatMap((dayOffset) => listPrayerEvents(config, addDays(today, dayOffset)));
+  const date = findLastFajrDate(config, now);
+  const events = [...listPrayerEvents(config, date), ...listPrayerEvents(config, addDays(date, 1))];
   const nextIndex = events.findIndex((event) => event.timestamp > now);
   return { current: events[nextIndex - 1], next: events[nextIndex] };
 }
