@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../constants/scales';
-import { useIsOtherClock } from '../../hooks/prayer/useIsOtherClock';
+import { useOtherClockName } from '../../hooks/prayer/useOtherClockName';
 import { formatList, formatZonedTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
 import Button from '../controls/Button';
@@ -12,7 +12,7 @@ import Countdown from '../prayer/Countdown';
 import AppText from '../text/AppText';
 
 function PrayerDetails({ prayer, location }) {
-  const isOtherClock = useIsOtherClock(location.tz);
+  const otherClockName = useOtherClockName(location);
   return (
     <>
       <Row isSpread canWrap>
@@ -46,7 +46,7 @@ function PrayerDetails({ prayer, location }) {
       <AppText color="onBrand">
         {formatList([
           formatZonedTime(prayer.timestamp, location.tz),
-          isOtherClock && translate('home.cityClock', { city: location.name }),
+          otherClockName && translate('home.cityClock', { city: otherClockName }),
           prayer.isEstimate && translate('home.estimate'),
         ])}
       </AppText>

@@ -6,6 +6,7 @@ export default function LocationControls({ locationProvider }) {
     'Fix in Cairo': () => locationProvider.setResult(CAIRO_POSITION),
     'Fix in New York': () => locationProvider.setResult({ lat: 40.71, lon: -74.01 }),
     'Deny location': () => locationProvider.setResult({ refusal: 'denied' }),
+    'Location off': () => locationProvider.setResult({ refusal: 'unavailable' }),
     'Time out': () => locationProvider.setResult({ refusal: 'timeout' }),
   };
   return <ControlGroup title="Next location request" actions={actions} />;

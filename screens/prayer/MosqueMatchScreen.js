@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/controls/Button';
+import TimeStepper from '../../components/controls/TimeStepper';
+import ConfirmDialog from '../../components/dialogs/ConfirmDialog';
+import Row from '../../components/layout/Row';
+import Screen from '../../components/layout/Screen';
+import Section from '../../components/layout/Section';
+import LocationPrompt from '../../components/prayer/LocationPrompt';
+import MosqueMatchDialog from '../../components/prayer/MosqueMatchDialog';
+import AppText from '../../components/text/AppText';
+import { PRAYER_NAMES } from '../../constants/prayerMethods';
+import { SPACE } from '../../constants/scales';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { formatGregorianDate, formatList, formatTime } from '../../locales/formats';
+import { translate } from '../../locales/translate';
+import { selectLocation } from '../../redux/prayer/locationSlice';
+import { selectLocationDate, selectPrayerConfig } from '../../redux/prayer/prayerSelectors';
+import { noticeShown } from '../../redux/sessionSlice';
+import { settingsChanged } from '../../redux/settingsSlice';
+import { findMosqueMatch, getAdhanTimes } from '../../utils/prayer/mosqueMatch';
+
+function AdhanField({ name, time, onChange }) {
+  const label = translate(`prayerNames.${name}`);
+  return (
+    <View style={styles.field}>
+      <Row isSpread>
+        <AppText variant="bodyBold">{label}</AppText>
+        <AppText testID={`mosque-time-${name}`} variant="bodyBold" color="accent">
+          {formatTime(time)}
+        </AppText>
+      </Row>
+      <TimeStepper label={label} time={time} onChange={onChange} />
+    </View>
+  );
+}
+
+function MosqueMatchForm({ location, ...headerProps }) {
+  const dispatch = useDispatch();
+  const config = useSelector(selectPrayerConfig);
+  const today = useSelector(selectLocationDate);
+  // The entered times stay those of one date, even if midnight passes.
+  const [date] = useState(today);
+  const currentTimes = getAdhanTimes(config, date);
+  const [times, setTimes] = useState(currentTimes);
+  const [result, setResult] = useState(null);
+  const hasChanges = PRAYER_NAMES.some((name) => times[name] !== currentTimes[name]);
+  const { discardDialog, closeForm } = useDiscardGuard(hasChanges);
+
+  function applyMatch(match) {
+    dispatch(settingsChanged({ ...match, mosqueMatched: true }));
+    dispatch(noticeShown(translate('mosqueMatch.applied')));
+    closeForm();
+  }
+
+  const findButton = (
+    <Button
+      label={translate('mosqueMatch.find')}
+      onPress={() => setResult(findMosqueMatch(config, date, times))}
+    />
+  );
+
+  return (
+    <Screen
+      subtitle={formatList([location.name, formatGregorianDate(date)])}
+      footer={findButton}
+      {...headerProps}
+    >
+      <AppText variant="small" color="muted">
+        {translate('mosqueMatch.instructions')}
+      </AppText>
+      <Section>
+        {PRAYER_NAMES.map((name) => (
+          <AdhanField
+            key={name}
+            name={name}
+            time={times[name]}
+            onChange={(time) => setTimes({ ...times, [name]: time })}
+          />
+        ))}
+      </Section>
+      {result && <MosqueMatchDialog result={result} onApply={applyMatch} onClose={() => setResult(null)} />}
+      {discardDialog && <ConfirmDialog {...discardDialog} />}
+    </Screen>
+  );
+}
+
+export default function MosqueMatchScreen({ navigation }) {
+  const location = useSelector(selectLocation);
+  const headerProps = { title: translate('mosqueMatch.title'), onBack: navigation.goBack };
+  if (location) return <MosqueMatchForm location={location} {...headerProps} />;
+
+  return (
+    <Screen {...headerProps}>
+      <LocationPrompt onChoose={() => navigation.navigate('Location')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingTop: SPACE.sm },
+});
