@@ -12,6 +12,9 @@ const sessionSlice = createSlice({
     notice: null,
     /** "granted", "denied", "undetermined" or "unsupported"; null until it has been read. */
     notificationPermission: null,
+    isSchedulingFailing: false,
+    /** Each increment repeats the notification sync. */
+    schedulingRetryCount: 0,
   },
   reducers: {
     clockAdvanced(state, { payload: { today, currentMinute } }) {
@@ -30,6 +33,12 @@ const sessionSlice = createSlice({
     notificationPermissionChanged(state, { payload: permission }) {
       state.notificationPermission = permission;
     },
+    schedulingFailingChanged(state, { payload: isSchedulingFailing }) {
+      state.isSchedulingFailing = isSchedulingFailing;
+    },
+    schedulingRetried(state) {
+      state.schedulingRetryCount += 1;
+    },
   },
 });
 
@@ -39,6 +48,8 @@ export const {
   noticeShown,
   noticeDismissed,
   notificationPermissionChanged,
+  schedulingFailingChanged,
+  schedulingRetried,
 } = sessionSlice.actions;
 export default sessionSlice.reducer;
 
@@ -47,3 +58,5 @@ export const selectCurrentMinute = (state) => state.session.currentMinute;
 export const selectIsSaveFailing = (state) => state.session.isSaveFailing;
 export const selectNotice = (state) => state.session.notice;
 export const selectNotificationPermission = (state) => state.session.notificationPermission;
+export const selectIsSchedulingFailing = (state) => state.session.isSchedulingFailing;
+export const selectSchedulingRetryCount = (state) => state.session.schedulingRetryCount;

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { PRAYER_ALERT_KINDS } from '../../constants/alerts';
 import { createResource } from '../../constants/resource';
 import { translate } from '../../locales/translate';
 import { parseTime } from '../../utils/dates';
@@ -6,7 +7,6 @@ import { parseTime } from '../../utils/dates';
 // What the three notification services share. docs/reminders.md lists the native behaviour relied on here.
 
 const CHANNEL_IDS = ['reminders', 'prayers'];
-const PRAYER_KINDS = ['prayer', 'lead'];
 
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -50,7 +50,7 @@ function createTrigger({ timestamp, time, weekday }, { DATE, DAILY, WEEKLY }) {
 /** Both platforms replace a pending notification that has the same `id`. */
 export async function scheduleNotification({ id, kind, title, body, ...timing }) {
   const library = await loadLibrary();
-  const isPrayer = PRAYER_KINDS.includes(kind);
+  const isPrayer = PRAYER_ALERT_KINDS.includes(kind);
   // iOS reports a pending date trigger as an interval, so the timestamp travels in `data`.
   const data = { kind, ...timing };
 
