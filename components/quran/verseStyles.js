@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../../hooks/useTheme';
 
-/** The strongest tint on which a verse marker keeps a contrast of 4.5. */
-const getTintAlpha = (palette) => (palette.isDark ? '2B' : '1F');
+/** Faint enough for a verse marker to keep a contrast of 4.5 on it. */
+const getTintAlpha = (palette) => (palette.isDark ? '26' : '17');
 
 export const useVerseStyles = createThemedStyles((palette) => ({
   marker: { color: palette.accent },

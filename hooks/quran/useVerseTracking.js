@@ -103,7 +103,8 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
     getGeometry,
     handleFragmentLayout,
     listProps: {
-      initialScrollIndex: initialIndex,
+      // Without viewPosition, the list aligns its last item with the bottom edge.
+      initialScrollIndex: { index: initialIndex, viewPosition: 0 },
       onReady: () => setIsListReady(true),
       onScroll: reportViewport,
     },

@@ -31,7 +31,7 @@ export default function QuranLookupScreen({ navigation, route }) {
         lookupVerseIndex={lookupVerseIndex}
         renderToolbarAction={(verseIndex) => (
           <Button
-            variant="link"
+            variant="secondary"
             icon="flag"
             label={translate('quran.reader.relocate')}
             onPress={() => handleContinue(verseIndex)}

@@ -49,9 +49,10 @@ export function searchVerses(searchIndex, query) {
 export function splitAtMatch(drawnText, indexedText, { start, end }) {
   if (countSpaces(drawnText) !== countSpaces(indexedText)) return [drawnText, '', ''];
 
-  const words = drawnText.match(/[^ ]+ ?/g);
-  const startWord = countSpaces(indexedText.slice(0, start));
-  const endWord = countSpaces(indexedText.slice(0, end)) + 1;
-  const parts = [words.slice(0, startWord), words.slice(startWord, endWord), words.slice(endWord)];
+  // Splitting on a capture group puts the words at the even indexes.
+  const tokens = drawnText.split(/( )/);
+  const startToken = 2 * countSpaces(indexedText.slice(0, start));
+  const endToken = 2 * countSpaces(indexedText.slice(0, end)) + 1;
+  const parts = [tokens.slice(0, startToken), tokens.slice(startToken, endToken), tokens.slice(endToken)];
   return parts.map((part) => part.join(''));
 }

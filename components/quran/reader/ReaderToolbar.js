@@ -18,7 +18,7 @@ export default function ReaderToolbar({ autoScroll, minutesLeft, children }) {
   return (
     <View style={styles.toolbar}>
       {children}
-      <Row isSpread>
+      <Row isSpread style={children && styles.belowChildren}>
         <Touchable aria-label={toggleLabel} onPress={toggleScroll} style={styles.toggle}>
           <Icon name={isActive ? 'pause' : 'chevrons-down'} size={18} color="onBrand" />
           <AppText
@@ -47,7 +47,8 @@ export default function ReaderToolbar({ autoScroll, minutesLeft, children }) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  toolbar: { paddingTop: SPACE.xs, paddingHorizontal: SPACE.sm },
+  toolbar: { paddingVertical: SPACE.xs, paddingHorizontal: SPACE.sm },
+  belowChildren: { marginTop: SPACE.xs },
   toggle: {
     flex: 1,
     maxWidth: 180,
