@@ -101,9 +101,13 @@ export function createPersistence(storage, onFailingChange) {
     },
 
     async listRecordNames() {
-      const pendingNames = [...pending.keys()];
+      const pendingBeforeRead = new Map(pending);
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-      return [...new Set([...keys.map((key) => key.slice(KEY_PREFIX.length)), ...pendingNames])];
+      const names = new Set([
+        ...keys.map((key) => key.slice(KEY_PREFIX.length)),
+        ...pendingBeforeRead.keys(),
+      ]);
+      return [...names].filter((name) => pendingBeforeRead.get(name) !== null);
     },
 
     /** An atomic write that is durable once this resolves. If it rejects, nothing has changed. */

@@ -94,7 +94,7 @@ export default function AdhkarReader({ title, heading, category, entries, initia
 const styles = StyleSheet.create({
   topLine: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs },
   fill: { flex: 1 },
-  cards: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  cardSlot: { paddingBottom: SPACE.md },
+  cards: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  cardSlot: { paddingTop: SPACE.sm },
   hidden: { opacity: 0 },
 });

@@ -10,6 +10,8 @@ import {
 import { sumNumbers } from '../../utils/numbers';
 
 const SCROLL_DURATION_MS = 500;
+/** Absorbs rounding, so that no sliver of the previous card stays visible and becomes the scroll anchor. */
+const OVERSHOOT = 2;
 const FIRST_BATCH_SIZE = 2;
 const BATCH_SIZE = 3;
 const BATCH_INTERVAL_MS = 30;
@@ -41,7 +43,8 @@ export function useCardScroll(entries, initialIndex) {
 
   // Heights are summed because a card that only moves gets no onLayout on the web. NaN until all are measured.
   const getCardOffset = useCallback(
-    (index) => sumNumbers(entries.slice(0, index).map((entry) => heightsById.current.get(entry.id))),
+    (index) =>
+      sumNumbers(entries.slice(0, index).map((entry) => heightsById.current.get(entry.id))) + OVERSHOOT,
     [entries],
   );
 
@@ -71,6 +74,8 @@ export function useCardScroll(entries, initialIndex) {
 
   const scrollViewProps = {
     ref: scrollViewRef,
+    // Keeps the top card in view when the font size changes. A browser does this by default.
+    maintainVisibleContentPosition: { minIndexForVisible: 0 },
     scrollEventThrottle: 16,
     onScroll: (event) => {
       currentOffset.current = event.nativeEvent.contentOffset.y;
