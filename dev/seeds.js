@@ -1,3 +1,4 @@
+import { SET_SUMMARIES } from '../constants/adhkarContent';
 import { BADGE_DAYS, BADGE_IDS } from '../constants/badges';
 import { addDays, listDates } from '../utils/dates';
 import { CAIRO_POSITION } from './standIns/locationProvider';
@@ -28,6 +29,18 @@ export function createHistory(today, dayCount) {
     streak: { current: dayCount, best: dayCount, lastCountedDate: dates.at(-1) },
     badges: earnedIds.map((id) => ({ id, earnedAt: `${dates[BADGE_DAYS[id] - 1]}T08:00:00.000Z` })),
     ...Object.fromEntries(logs.map((log) => [`log:${log.date}`, log])),
+  };
+}
+
+/** The progress of a set with one tap left, on its first card. `lastTapAt` is an ISO time in the phone's zone. */
+export function createNearlyDoneSet(category, lastTapAt) {
+  const counts = SET_SUMMARIES[category].map(({ id }, index) => [id, index === 0 ? 1 : 0]);
+  return {
+    [`progress:${category}`]: {
+      date: lastTapAt.slice(0, 10),
+      remaining: Object.fromEntries(counts),
+      lastTapAt,
+    },
   };
 }
 

@@ -33,3 +33,19 @@ export function createMemoryStorage(entries = []) {
   };
   return storage;
 }
+
+export function rejectAccess() {
+  throw new Error('Injected storage failure');
+}
+
+/** Simulates a killed process: writes after the first `writeCount` never finish. Returns a function that ends it. */
+export function stopWritesAfter(storage, writeCount) {
+  let startedCount = 0;
+  storage.beforeWrite = () => {
+    startedCount += 1;
+    return startedCount > writeCount ? new Promise(() => {}) : undefined;
+  };
+  return () => {
+    storage.beforeWrite = () => {};
+  };
+}

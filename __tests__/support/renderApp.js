@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import App from '../../App';
 import { createTestServices, flushPromises } from './testServices';
 
@@ -48,3 +48,10 @@ export const pressButton = (name) => pressElement(screen.getByRole('button', { n
 export const pressTestId = (testID, position) => pressElement(screen.getByTestId(testID), position);
 export const enterText = (label, text) =>
   runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+/** Presses an ActionSheet row, then sends the `onDismiss` that iOS sends once the Modal has gone. */
+export async function chooseSheetAction(name) {
+  await pressButton(name);
+  await runAndFlush(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
+  await advanceTimers(TRANSITION_MS);
+}

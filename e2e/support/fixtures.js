@@ -49,3 +49,10 @@ export function readRecord(page, name) {
 export function getButton(parent, name) {
   return parent.getByRole('button', { name, exact: true });
 }
+
+/** Waits until a screen has loaded, and fails if it is the error screen. */
+export async function waitForScreen(page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'جارٍ التحميل' })).toHaveCount(0);
+  await expect(page.getByText('تعذّر عرض هذه الشاشة')).toHaveCount(0);
+}
