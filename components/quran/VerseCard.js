@@ -3,8 +3,8 @@ import { MIN_TOUCH_SIZE, SPACE } from '../../constants/scales';
 import Touchable from '../controls/Touchable';
 import Card from '../layout/Card';
 import AppText from '../text/AppText';
-import ReadingText from '../text/ReadingText';
 import { formatJuzAndPage, formatVerse } from './labels';
+import QuranText from './QuranText';
 import { useVerseStyles } from './verseStyles';
 
 /**
@@ -26,12 +26,12 @@ export default function VerseCard({ verse, textParts = [verse.text], onPress, ch
             {formatJuzAndPage(verse.verseIndex)}
           </AppText>
         </View>
-        <ReadingText isQuran sizeRatio={0.8}>
+        <QuranText sizeRatio={0.8}>
           {before}
           <Text style={verseStyles.highlight}>{highlighted}</Text>
           {after}
           <Text style={verseStyles.marker}>{verse.marker}</Text>
-        </ReadingText>
+        </QuranText>
       </Touchable>
       {children && <View style={styles.action}>{children}</View>}
     </Card>

@@ -27,7 +27,9 @@ test('a search in everyday spelling counts its verses and opens one', async ({ p
 test('a long touch bookmarks a verse, and the bookmark opens it', async ({ page }) => {
   await openApp(page, '/quran/2/255');
   await expectVerseAtTop(page, 2, 255);
-  const { x, y, width, height } = await getVerse(page, 2, 255).boundingBox();
+  const { x, y, width, height } = await getVerse(page, 2, 255).evaluate((verse) =>
+    verse.getClientRects()[2].toJSON(),
+  );
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
@@ -41,4 +43,10 @@ test('a long touch bookmarks a verse, and the bookmark opens it', async ({ page 
   await getButton(page, 'العلامات').tap();
   await page.getByTestId('quran-verse-card').tap();
   await expectVerseAtTop(page, 2, 255);
+});
+
+test('a tap on a verse marker opens the actions of its verse', async ({ page }) => {
+  await openApp(page, '/quran/112/1');
+  await getVerse(page, 112, 2).getByText('\u06dd٢').tap();
+  await expect(page.getByRole('heading', { name: 'سورة الإخلاص، الآية 2' })).toBeVisible();
 });

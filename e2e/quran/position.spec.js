@@ -21,11 +21,39 @@ test('Continue reopens Al-Kahf at the verse reached before a force quit', async 
   await expectVerseAtTop(page, 18, 45);
 });
 
+test('a position reached by wheel and scrollIntoView survives a reload before the debounce', async ({
+  page,
+}) => {
+  await openApp(page, '/quran/kahf');
+  await getList(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await getVerse(page, 18, 45).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await getVerse(page, 18, 45).evaluate((verse) => verse.scrollIntoView());
+  await expect(page.getByRole('progressbar', { name: 'التقدم في سورة الكهف' })).toHaveAttribute(
+    'aria-valuenow',
+    '44',
+  );
+
+  await page.goto('/');
+  await page.getByTestId('home-continue').tap();
+  await expectVerseAtTop(page, 18, 45);
+});
+
+test('the text scrolls from the keyboard', async ({ page }) => {
+  await openApp(page, '/quran/kahf');
+  await waitForReader(page);
+  await getList(page).press('PageDown');
+  await expect.poll(async () => (await readRecord(page, 'scope:kahf'))?.ayah).toBeGreaterThan(1);
+});
+
 for (const [surah, ayah] of [
   [1, 7],
   [2, 282],
   [26, 109],
   [55, 64],
+  [114, 2],
   [114, 6],
 ]) {
   test(`the position ${surah}:${ayah} opens at the top and does not creep`, async ({ page }) => {

@@ -8,6 +8,8 @@ export function useOnLeave(onLeave) {
   const { appLifecycle } = useServices();
 
   useEffect(() => navigation.addListener('blur', onLeave), [navigation, onLeave]);
+  // On a removal `blur` comes too late: the next screen has by then read the stored position.
+  useEffect(() => navigation.addListener('beforeRemove', onLeave), [navigation, onLeave]);
   useEffect(() => appLifecycle.subscribe((isActive) => !isActive && onLeave()), [appLifecycle, onLeave]);
   useEffect(() => () => onLeave(), [onLeave]);
 }

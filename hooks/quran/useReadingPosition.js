@@ -36,13 +36,14 @@ export function useReadingPosition(scopeId, lookupVerseIndex) {
     (viewport, { hasMoved, passedRange }) => {
       if (jumpCount !== latestJumpCount.current) return;
       setIsLastVerseVisible(viewport.isLastVerseVisible);
-      if (!hasMoved) return;
+      // Momentum goes on scrolling a screen that the user has left.
+      if (!hasMoved || !isFocused) return;
 
       setHasScrolled(true);
       setVerseIndex(viewport.verseIndex);
       scheduleSave(viewport, passedRange);
     },
-    [jumpCount, scheduleSave],
+    [jumpCount, isFocused, scheduleSave],
   );
 
   function countCompletion() {
@@ -54,8 +55,9 @@ export function useReadingPosition(scopeId, lookupVerseIndex) {
 
   const handleFocus = useEffectEvent(() => {
     // A screen above this one may have moved the scope.
-    if (scopeId && readScopePosition() !== verseIndex) jumpToScopePosition();
-    else dispatch(readerFocused({ scopeId, reference: getVerseReference(verseIndex) }));
+    const currentVerseIndex = scopeId ? readScopePosition() : verseIndex;
+    if (currentVerseIndex !== verseIndex) jumpToScopePosition();
+    dispatch(readerFocused({ scopeId, reference: getVerseReference(currentVerseIndex) }));
   });
   useEffect(() => {
     if (isFocused) handleFocus();

@@ -2,6 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { findFragmentIndex } from '../../utils/quran/fragments';
 import { describeViewport, findPassedRange } from '../../utils/quran/viewport';
 
+/** Without `viewPosition`, the list aligns its last item with the bottom edge. */
+const alignWithTop = (index) => ({ index, viewPosition: 0 });
+
 /** Combines the list's item positions with the text layouts into the measured fragments of viewport.js. */
 function readGeometry(list, fragments, layoutsByIndex) {
   const { scroll, scrollLength, positionAtIndex, sizeAtIndex } = list.getState();
@@ -63,7 +66,7 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
   useEffect(() => {
     if (isPositioned || !isListReady || initialOffset === null) return;
     listRef.current
-      .scrollToIndex({ index: initialIndex, viewOffset: -initialOffset, animated: false })
+      .scrollToIndex({ ...alignWithTop(initialIndex), viewOffset: -initialOffset, animated: false })
       .then(() => setIsPositioned(true));
   }, [isPositioned, isListReady, initialIndex, initialOffset]);
 
@@ -103,8 +106,7 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
     getGeometry,
     handleFragmentLayout,
     listProps: {
-      // Without viewPosition, the list aligns its last item with the bottom edge.
-      initialScrollIndex: { index: initialIndex, viewPosition: 0 },
+      initialScrollIndex: alignWithTop(initialIndex),
       onReady: () => setIsListReady(true),
       onScroll: reportViewport,
     },

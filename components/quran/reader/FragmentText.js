@@ -1,11 +1,10 @@
 import { memo, useMemo } from 'react';
-import { Text } from 'react-native';
 import { useBookmarks } from '../../../hooks/quran/useBookmarks';
 import { useFragmentLayout } from '../../../hooks/quran/useFragmentLayout';
 import { drawFragment } from '../../../utils/quran/fragments';
-import ReadingText from '../../text/ReadingText';
-import { useVerseStyles } from '../verseStyles';
+import QuranText from '../QuranText';
 import SurahHeading from './SurahHeading';
+import VerseSpan from './VerseSpan';
 import WebLongPressArea from './WebLongPressArea';
 
 /** The verses of `fragment` as one justified paragraph, under the surah's heading if they begin it. */
@@ -17,7 +16,6 @@ export default memo(function FragmentText({
   onSelectVerse,
   onLayoutChange,
 }) {
-  const styles = useVerseStyles();
   const { bookmarkedIndexes } = useBookmarks();
   const verses = useMemo(() => drawFragment(verseTexts, fragment), [verseTexts, fragment]);
   const layoutProps = useFragmentLayout(index, verses, onLayoutChange);
@@ -25,29 +23,17 @@ export default memo(function FragmentText({
   return (
     <WebLongPressArea onSelectVerse={onSelectVerse}>
       {verses[0].ayah === 1 && <SurahHeading surah={verses[0].surah} basmalaText={verseTexts[0]} />}
-      <ReadingText
-        isQuran
-        testID="quran-paragraph"
-        align="justify"
-        textBreakStrategy="simple"
-        {...layoutProps}
-      >
-        {verses.map(({ verseIndex, surah, ayah, text, marker }) => (
-          <Text
-            key={verseIndex}
-            testID={`verse-${surah}-${ayah}`}
-            dataSet={{ verseIndex }}
-            suppressHighlighting
-            onLongPress={() => onSelectVerse(verseIndex)}
-            style={verseIndex === highlightedVerseIndex && styles.highlight}
-          >
-            {text}
-            <Text style={bookmarkedIndexes.includes(verseIndex) ? styles.bookmarkedMarker : styles.marker}>
-              {marker}
-            </Text>{' '}
-          </Text>
+      <QuranText testID="quran-paragraph" align="justify" textBreakStrategy="simple" {...layoutProps}>
+        {verses.map((verse) => (
+          <VerseSpan
+            key={verse.verseIndex}
+            verse={verse}
+            isHighlighted={verse.verseIndex === highlightedVerseIndex}
+            isBookmarked={bookmarkedIndexes.includes(verse.verseIndex)}
+            onSelect={() => onSelectVerse(verse.verseIndex)}
+          />
         ))}
-      </ReadingText>
+      </QuranText>
     </WebLongPressArea>
   );
 });

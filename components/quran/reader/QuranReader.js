@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { quranTextResource } from '../../../constants/quranText';
 import { useAutoScrollControls } from '../../../hooks/quran/useAutoScrollControls';
 import { useReadingPosition } from '../../../hooks/quran/useReadingPosition';
@@ -19,6 +19,7 @@ import { formatJuzAndPage } from '../labels';
 import ReadingProgress from '../ReadingProgress';
 import CompletionPrompt from './CompletionPrompt';
 import ReaderToolbar from './ReaderToolbar';
+import ReaderViewport from './ReaderViewport';
 import VerseActions from './VerseActions';
 import VerseList from './VerseList';
 
@@ -68,6 +69,25 @@ export default function QuranReader({ scopeId = null, lookupVerseIndex, portion,
     },
   ];
 
+  const renderList = (viewportHeight) => (
+    <VerseList
+      key={`${position.jumpCount}:${textLayoutKey}`}
+      verseTexts={verseTexts}
+      range={range}
+      verseIndex={verseIndex}
+      highlightedVerseIndex={selectedVerseIndex ?? openedVerseIndex}
+      portion={portion}
+      viewportHeight={viewportHeight}
+      autoScroll={autoScroll}
+      onViewportChange={position.handleViewportChange}
+      onSelectVerse={setSelectedVerseIndex}
+    >
+      {scopeId && position.isLastVerseVisible && (
+        <CompletionPrompt scopeId={scopeId} onAccept={position.countCompletion} />
+      )}
+    </VerseList>
+  );
+
   return (
     <Screen
       hasOwnScroll
@@ -78,22 +98,8 @@ export default function QuranReader({ scopeId = null, lookupVerseIndex, portion,
     >
       {verseTexts ? (
         <>
-          <VerseList
-            key={`${position.jumpCount}:${textLayoutKey}`}
-            verseTexts={verseTexts}
-            range={range}
-            verseIndex={verseIndex}
-            highlightedVerseIndex={selectedVerseIndex ?? openedVerseIndex}
-            portion={portion}
-            autoScroll={autoScroll}
-            onViewportChange={position.handleViewportChange}
-            onSelectVerse={setSelectedVerseIndex}
-          >
-            {scopeId && position.isLastVerseVisible && (
-              <CompletionPrompt scopeId={scopeId} onAccept={position.countCompletion} />
-            )}
-          </VerseList>
-          <ReadingProgress target={{ scopeId, surah, ayah }} />
+          <ReaderViewport renderList={renderList} onTouchStart={autoScroll.pauseScroll} />
+          <ReadingProgress target={{ scopeId, surah, ayah }} style={styles.progress} />
           <ReaderToolbar
             autoScroll={autoScroll}
             minutesLeft={getMinutesLeftInSurah(verseTexts, verseIndex, autoScroll.speed)}
@@ -115,3 +121,7 @@ export default function QuranReader({ scopeId = null, lookupVerseIndex, portion,
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { height: 3, borderRadius: 0, overflow: 'hidden' },
+});

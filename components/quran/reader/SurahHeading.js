@@ -7,6 +7,7 @@ import Row from '../../layout/Row';
 import Star from '../../ornaments/Star';
 import ReadingText from '../../text/ReadingText';
 import { formatSurah } from '../labels';
+import QuranText from '../QuranText';
 
 export default function SurahHeading({ surah, basmalaText }) {
   const styles = useStyles();
@@ -15,17 +16,19 @@ export default function SurahHeading({ surah, basmalaText }) {
       <View style={styles.outerFrame}>
         <Row style={styles.innerFrame}>
           <Star size={20} color="accent" />
-          <ReadingText role="heading" align="center" sizeRatio={0.9} style={styles.name}>
+          <ReadingText
+            role="heading"
+            align="center"
+            sizeRatio={0.9}
+            allowFontScaling={false}
+            style={styles.name}
+          >
             {formatSurah(surah)}
           </ReadingText>
           <Star size={20} color="accent" />
         </Row>
       </View>
-      {hasBasmalaHeading(surah) && (
-        <ReadingText isQuran align="center">
-          {drawVerseText(basmalaText)}
-        </ReadingText>
-      )}
+      {hasBasmalaHeading(surah) && <QuranText align="center">{drawVerseText(basmalaText)}</QuranText>}
     </View>
   );
 }

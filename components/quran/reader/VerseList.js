@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FONT_SCALE, LINE_HEIGHT_RATIOS, READING_FONT_SIZE, SPACE } from '../../../constants/scales';
 import { useAutoScroll } from '../../../hooks/quran/useAutoScroll';
 import { useVerseTracking } from '../../../hooks/quran/useVerseTracking';
@@ -11,6 +11,13 @@ import PageFooter from './PageFooter';
 
 const ESTIMATED_FRAGMENT_HEIGHT = 1500;
 const MIN_LINE_HEIGHT = Math.floor(READING_FONT_SIZE * FONT_SCALE.min * LINE_HEIGHT_RATIOS.quran);
+
+const SCROLL_VIEW_PROPS = Platform.select({
+  // In a browser the list is a plain <div>, which scrolls from the keyboard once it can take focus.
+  web: { 'data-testid': 'quran-text', tabIndex: 0 },
+  // A tap on the iOS status bar would lose the reading position.
+  default: { testID: 'quran-text', scrollsToTop: false },
+});
 
 const getFragmentKey = (fragment) => String(fragment.first);
 
@@ -24,13 +31,13 @@ export default function VerseList({
   verseIndex,
   highlightedVerseIndex,
   portion,
+  viewportHeight,
   autoScroll,
   onViewportChange,
   onSelectVerse,
   children,
 }) {
   const [initialVerseIndex] = useState(verseIndex);
-  const [height, setHeight] = useState(useWindowDimensions().height);
   const fragments = useMemo(() => listFragments(range), [range]);
   const { listRef, listProps, isPositioned, getGeometry, handleFragmentLayout } = useVerseTracking({
     range,
@@ -62,7 +69,7 @@ export default function VerseList({
           onLayoutChange={handleFragmentLayout}
         />
         {/* The space after the last line lets that line scroll to the top. */}
-        <View style={isLast && { minHeight: height - MIN_LINE_HEIGHT }}>
+        <View style={isLast && { minHeight: viewportHeight - MIN_LINE_HEIGHT }}>
           <PageFooter fragment={fragment} portion={portion} />
           {isLast && children}
         </View>
@@ -71,15 +78,9 @@ export default function VerseList({
   };
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
-      onTouchStart={pauseScroll}
-      onMouseDown={pauseScroll}
-      style={[styles.fill, !isPositioned && styles.hidden]}
-    >
+    <View style={[styles.fill, !isPositioned && styles.hidden]}>
       <LegendList
         ref={listRef}
-        testID="quran-text"
         data={fragments}
         extraData={renderFragment}
         renderItem={renderFragment}
@@ -87,10 +88,9 @@ export default function VerseList({
         estimatedItemSize={ESTIMATED_FRAGMENT_HEIGHT}
         recycleItems={false}
         showsVerticalScrollIndicator={false}
-        // A tap on the iOS status bar would lose the reading position.
-        scrollsToTop={false}
         onUserScroll={pauseScroll}
         style={styles.fill}
+        {...SCROLL_VIEW_PROPS}
         {...listProps}
       />
     </View>

@@ -1,8 +1,8 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
 /** Lifting the finger would otherwise click whatever the long press has opened beneath it. */
-function preventClick(event) {
-  if (event.cancelable) event.preventDefault();
+function preventNextClick(element) {
+  element.addEventListener('touchend', (event) => event.preventDefault(), { once: true });
 }
 
 /** react-native-web's Text has no onLongPress, so there the verse is read from the pressed element. */
@@ -11,11 +11,13 @@ export default function WebLongPressArea({ onSelectVerse, children }) {
 
   function handleLongPress({ nativeEvent }) {
     const verse = nativeEvent.target.closest('[data-verse-index]');
-    if (verse) onSelectVerse(Number(verse.dataset.verseIndex));
+    if (!verse) return;
+    preventNextClick(verse);
+    onSelectVerse(Number(verse.dataset.verseIndex));
   }
 
   return (
-    <Pressable tabIndex={-1} onLongPress={handleLongPress} onTouchEnd={preventClick} style={styles.area}>
+    <Pressable tabIndex={-1} onLongPress={handleLongPress} style={styles.area}>
       {children}
     </Pressable>
   );
