@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ICON_BY_NOTIFICATION_KIND, REMINDER_KINDS } from '../../constants/alerts';
 import { useNotificationAccess, usePermissionRefresh } from '../../hooks/alerts/useNotificationAccess';
 import { useSetting } from '../../hooks/useSetting';
@@ -6,10 +7,10 @@ import { translate } from '../../locales/translate';
 import Button from '../controls/Button';
 import EmptyState from '../layout/EmptyState';
 import ListRow from '../layout/ListRow';
+import Row from '../layout/Row';
 import Section from '../layout/Section';
 import AppText from '../text/AppText';
-import ExactAlarmSection from './ExactAlarmSection';
-import PermissionBanner from './PermissionBanner';
+import ExactAlarmPrompt from './ExactAlarmPrompt';
 
 function ReminderTimeRow({ kind }) {
   const { time } = useSetting(`${kind}Reminder`);
@@ -23,7 +24,8 @@ function ReminderTimeRow({ kind }) {
 /** Onboarding's last step. Calls `onDone` whether the user allows notifications, refuses them or skips. */
 export default function OnboardingReminders({ onDone }) {
   const { permission, hasAlarmSettings, requestPermission } = useNotificationAccess();
-  const needsPermission = permission !== 'granted' && permission !== 'unsupported';
+  const isSupported = permission !== 'unsupported';
+  const needsPermission = isSupported && permission !== 'granted';
   usePermissionRefresh();
 
   async function enableReminders() {
@@ -32,28 +34,43 @@ export default function OnboardingReminders({ onDone }) {
     if (!shouldOfferExactAlarms) onDone();
   }
 
+  if (permission === 'granted' && hasAlarmSettings) return <ExactAlarmPrompt onDone={onDone} />;
+
   return (
     <>
       <EmptyState
         icon="bell"
         title={translate('reminders.onboarding.title')}
-        message={translate('reminders.onboarding.message')}
+        message={translate(
+          isSupported ? 'reminders.onboarding.message' : 'notificationAccess.messages.unsupported',
+        )}
       />
       <Section>
         {REMINDER_KINDS.map((kind) => (
           <ReminderTimeRow key={kind} kind={kind} />
         ))}
       </Section>
-      {permission === 'unsupported' && <PermissionBanner />}
-      <ExactAlarmSection />
       {needsPermission ? (
-        <>
-          <Button label={translate('reminders.onboarding.enable')} onPress={enableReminders} />
-          <Button label={translate('reminders.onboarding.skip')} variant="secondary" onPress={onDone} />
-        </>
+        <Row canWrap>
+          <Button
+            label={translate('reminders.onboarding.enable')}
+            onPress={enableReminders}
+            style={styles.button}
+          />
+          <Button
+            label={translate('reminders.onboarding.skip')}
+            variant="secondary"
+            onPress={onDone}
+            style={styles.button}
+          />
+        </Row>
       ) : (
         <Button label={translate('reminders.onboarding.start')} onPress={onDone} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

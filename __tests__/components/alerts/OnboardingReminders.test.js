@@ -64,9 +64,15 @@ test('with permission already granted, nothing is scheduled until onboarding end
 test('a phone with an exact-alarm page is offered it once notifications are allowed', async () => {
   const { notificationCenter } = await openRemindersStep({ hasAlarmSettings: true });
   await pressButton('تفعيل التذكيرات');
-  await pressButton(/التنبيه في الوقت تمامًا/);
+  await finishOnboarding('فتح «المنبّهات والتذكيرات»');
   expect(notificationCenter.getState().lastOpenedPage).toBe('alarm settings');
-  await finishOnboarding('ابدأ');
+});
+
+test('skipping the exact-alarm page still schedules both reminders', async () => {
+  const services = await openRemindersStep({ hasAlarmSettings: true });
+  await pressButton('تفعيل التذكيرات');
+  await finishOnboarding('ليس الآن');
+  expect(listReminders(services)).toEqual(DEFAULT_REMINDERS);
 });
 
 test('on the web the step says that reminders need the phone app', async () => {
