@@ -4,6 +4,8 @@ import { getDistanceKm } from './geometry';
 // `cityData` is the value of constants/cities. Its rows are sorted by population, largest first.
 
 const MAX_RESULT_COUNT = 20;
+const OTHER_ZONE_PENALTY_KM = 100;
+const RANKS = { wholeName: 0, country: 1, nameStart: 2, bareNameStart: 3, wordStart: 4, other: 5 };
 /** Jerusalem's rows show no country, and use this country's method. */
 const UNLABELLED_COUNTRY = 'PS';
 /** Listed, by Latin name, before anything is typed. */
@@ -16,13 +18,18 @@ export function parseCityRow([name, latinName, countryCode, lat, lon, tz, , , al
   return { name, latinName, aliases, countryCode, country: countryCode || UNLABELLED_COUNTRY, lat, lon, tz };
 }
 
-/** Prefers cities of the zone `tz`, because the nearest city overall may lie across a border. */
+/**
+ * Prefers a city of the phone's zone `tz`, because the nearest city overall may lie across a border. A distant one
+ * is ignored: a phone in airplane mode keeps the zone that it left.
+ */
 export function findNearestCity(cityData, position, tz) {
-  const cities = cityData.rows.map(parseCityRow);
-  const zoneCities = cities.filter((city) => city.tz === tz);
-  return (zoneCities.length > 0 ? zoneCities : cities)
-    .map((city) => ({ city, distanceKm: getDistanceKm(city, position) }))
-    .reduce((nearest, candidate) => (candidate.distanceKm < nearest.distanceKm ? candidate : nearest)).city;
+  return cityData.rows
+    .map(parseCityRow)
+    .map((city) => ({
+      city,
+      costKm: getDistanceKm(city, position) + (city.tz === tz ? 0 : OTHER_ZONE_PENALTY_KM),
+    }))
+    .reduce((nearest, candidate) => (candidate.costKm < nearest.costKm ? candidate : nearest)).city;
 }
 
 const removeArticles = (foldedText) => foldedText.replace(ARTICLE, '$1');
@@ -40,23 +47,33 @@ export function createCityIndex({ rows, searchKeys, countryNames }) {
   return { cities: rows.map(parseCityRow), searchKeys, countryKeys: new Map(countryKeys) };
 }
 
-/** Ranks whole names, then name starts, word starts and other matches; by population within each rank. */
+/**
+ * Ranks whole names, then the cities of a country named in full, name starts, word starts and other matches; by
+ * population within each rank.
+ */
 export function searchCities({ cities, searchKeys, countryKeys }, query) {
   const foldedQuery = foldSearchText(query);
   if (foldedQuery === '') return [];
 
   const bareQuery = removeArticles(foldedQuery);
-  const joinedPattern = `| ${foldedQuery.replaceAll(' ', '')}`;
-  const patterns = [`| ${bareQuery} |`, joinedPattern, `| ${bareQuery}`, ` ${bareQuery}`];
+  const joinedQuery = foldedQuery.replaceAll(' ', '');
+  const joinedStartPattern = `| ${joinedQuery}`;
   const words = bareQuery.split(' ');
-  const citiesByRank = [...patterns.map(() => []), []];
+
+  function getRank(key, countryKey) {
+    if (key.includes(`| ${bareQuery} |`) || key.includes(`| ${joinedQuery} |`)) return RANKS.wholeName;
+    if (countryKey === foldedQuery) return RANKS.country;
+    if (key.includes(joinedStartPattern)) return RANKS.nameStart;
+    if (key.includes(`| ${bareQuery}`)) return RANKS.bareNameStart;
+    return key.includes(` ${bareQuery}`) ? RANKS.wordStart : RANKS.other;
+  }
+
+  const citiesByRank = Object.values(RANKS).map(() => []);
   cities.forEach((city, index) => {
     const key = searchKeys[index];
     const countryKey = countryKeys.get(city.countryCode) ?? '';
     const hasEveryWord = words.every((word) => key.includes(word) || countryKey.includes(word));
-    if (!hasEveryWord && !key.includes(joinedPattern)) return;
-    // findIndex returns -1, the last rank, for a match inside a word or in the country name.
-    citiesByRank.at(patterns.findIndex((pattern) => key.includes(pattern))).push(city);
+    if (hasEveryWord || key.includes(joinedStartPattern)) citiesByRank[getRank(key, countryKey)].push(city);
   });
   return citiesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }
