@@ -5,6 +5,9 @@ export const REMINDER_KINDS = Object.keys(PRAYER_BY_REMINDER_KIND);
 /** The alert at a prayer's time, and the one some minutes before it. */
 export const PRAYER_ALERT_KINDS = ['prayer', 'lead'];
 
+/** Android's notification channels. */
+export const CHANNEL_IDS = ['reminders', 'prayers'];
+
 /** Every kind of notification, with the link that a tap on it opens. */
 export const PATH_BY_NOTIFICATION_KIND = {
   morning: '/adhkar/morning',

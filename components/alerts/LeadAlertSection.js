@@ -6,7 +6,7 @@ import SwitchRow from '../controls/SwitchRow';
 import Section from '../layout/Section';
 
 /** The extra alert `leadMinutes` before each chosen prayer. Zero turns it off. */
-export default function LeadAlertSection({ leadMinutes, onChange }) {
+export default function LeadAlertSection({ leadMinutes, hasChosenPrayer, onChange }) {
   const isOn = leadMinutes > 0;
   const stepLeadMinutes = (direction) =>
     onChange(clampNumber(leadMinutes + direction * LEAD_STEP_MINUTES, LEAD_STEP_MINUTES, MAX_LEAD_MINUTES));
@@ -15,7 +15,7 @@ export default function LeadAlertSection({ leadMinutes, onChange }) {
     <Section title={translate('prayerAlerts.beforePrayer')}>
       <SwitchRow
         title={translate('prayerAlerts.lead')}
-        subtitle={translate('prayerAlerts.leadNote')}
+        subtitle={translate(hasChosenPrayer ? 'prayerAlerts.leadNote' : 'prayerAlerts.leadNeedsPrayer')}
         value={isOn}
         onChange={(value) => onChange(value ? DEFAULT_LEAD_MINUTES : 0)}
       />

@@ -2,17 +2,19 @@ import { usePermissionRefresh } from '../../hooks/alerts/useNotificationAccess';
 import { useSchedulingFailure } from '../../hooks/alerts/useSchedulingFailure';
 import { translate } from '../../locales/translate';
 import Banner from '../layout/Banner';
+import DisabledChannelBanner from './DisabledChannelBanner';
 import ExactAlarmSection from './ExactAlarmSection';
 import PermissionBanner from './PermissionBanner';
 
-/** Everything that can stop or delay a notification, each with its remedy. */
-export default function NotificationStatus() {
+/** Everything that can stop or delay a notification of `channelId`, each with its remedy. */
+export default function NotificationStatus({ channelId }) {
   const { isFailing, retryScheduling } = useSchedulingFailure();
   usePermissionRefresh();
 
   return (
     <>
       <PermissionBanner />
+      <DisabledChannelBanner channelId={channelId} />
       {isFailing && (
         <Banner
           isError

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { PATH_BY_NOTIFICATION_KIND, REMINDER_KINDS } from '../../constants/alerts';
+import { CHANNEL_IDS, PATH_BY_NOTIFICATION_KIND, REMINDER_KINDS } from '../../constants/alerts';
 import { getZonedDate, getZonedTime } from '../../utils/dates';
 import ControlGroup from './ControlGroup';
 
@@ -39,8 +39,9 @@ export default function NotificationControls({ services: { clock, notificationCe
   }
 
   const systemActions = {
-    'Grant permission': () => changeSystemState({ permission: 'granted' }),
+    'Grant permission': () => changeSystemState({ permission: 'granted', disabledChannelIds: [] }),
     'Withdraw permission': () => changeSystemState({ permission: 'denied' }),
+    'Disable channels': () => changeSystemState({ disabledChannelIds: CHANNEL_IDS }),
     'Accept next request': () =>
       changeSystemState({ permission: 'undetermined', permissionAnswer: 'granted' }),
     'Refuse next request': () =>

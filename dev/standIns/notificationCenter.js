@@ -8,6 +8,7 @@ const INITIAL_STATE = {
   /** What the user answers to the system's permission dialog. */
   permissionAnswer: 'granted',
   hasAlarmSettings: false,
+  disabledChannelIds: [],
   isFailing: false,
   /** Each is an alert, as alertScheduler takes one, plus `source` ("reminder" or "alert") and `dueAt`. */
   pending: [],
@@ -80,8 +81,6 @@ export function createNotificationCenter({ storage, clock }) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setPermission: (permission) => updateState({ permission }),
-    setPermissionAnswer: (permissionAnswer) => updateState({ permissionAnswer }),
 
     addEntry(entry) {
       if (state.isFailing) throw new Error(`Scheduling "${entry.id}" failed because isFailing is set.`);

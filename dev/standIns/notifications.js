@@ -16,7 +16,7 @@ function createReminderStandIn(center) {
     async requestPermission() {
       // As on iOS, the dialog appears only once.
       const { permission, permissionAnswer } = center.getState();
-      if (permission === 'undetermined') center.setPermission(permissionAnswer);
+      if (permission === 'undetermined') center.updateState({ permission: permissionAnswer });
       return center.getState().permission;
     },
     ...createTapMethods(center, 'reminder'),
@@ -37,6 +37,7 @@ function createAlertStandIn(center) {
 function createAccessStandIn(center) {
   return {
     getPermission: async () => center.getState().permission,
+    isChannelDisabled: async (channelId) => center.getState().disabledChannelIds.includes(channelId),
     openSettings: async () => center.updateState({ lastOpenedPage: 'app settings' }),
     hasAlarmSettings: () => center.getState().hasAlarmSettings,
     openAlarmSettings: async () => center.updateState({ lastOpenedPage: 'alarm settings' }),

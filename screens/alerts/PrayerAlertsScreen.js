@@ -19,7 +19,7 @@ function AlertSettings({ tz }) {
 
   return (
     <>
-      <NotificationStatus />
+      <NotificationStatus channelId="prayers" />
       <Section title={translate('prayerAlerts.atPrayer')} note={translate('prayerAlerts.renewalNote')}>
         {PRAYER_NAMES.map((name) => (
           <NotificationSwitch
@@ -33,6 +33,7 @@ function AlertSettings({ tz }) {
       </Section>
       <LeadAlertSection
         leadMinutes={leadMinutes}
+        hasChosenPrayer={PRAYER_NAMES.some((name) => prayers[name])}
         onChange={(minutes) => dispatch(alertsChanged({ leadMinutes: minutes }))}
       />
     </>

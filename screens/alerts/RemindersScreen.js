@@ -22,7 +22,7 @@ export default function RemindersScreen({ navigation }) {
 
   return (
     <Screen title={translate('settings.pages.Reminders.title')} onBack={navigation.goBack}>
-      <NotificationStatus />
+      <NotificationStatus channelId="reminders" />
       <Section title={translate('reminders.adhkar')}>
         {REMINDER_KINDS.map((kind) => (
           <AdhkarReminderRow

@@ -14,6 +14,15 @@ export const notificationAccess = {
     return status;
   },
 
+  /** Android lets the user disable one channel, "reminders" or "prayers", while the permission stays granted. */
+  async isChannelDisabled(channelId) {
+    if (Platform.OS !== 'android') return false;
+    const library = await loadLibrary();
+    // Android 7 has no channels, and resolves to null.
+    const channel = await library.getNotificationChannelAsync(channelId);
+    return channel?.importance === library.AndroidImportance.NONE;
+  },
+
   openSettings: () => Linking.openSettings(),
 
   /** True where the user controls exact alarms. expo-notifications cannot report whether they are allowed. */

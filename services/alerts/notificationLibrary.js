@@ -1,12 +1,10 @@
 import { Platform } from 'react-native';
-import { PRAYER_ALERT_KINDS } from '../../constants/alerts';
+import { CHANNEL_IDS, PRAYER_ALERT_KINDS } from '../../constants/alerts';
 import { createResource } from '../../constants/resource';
 import { translate } from '../../locales/translate';
 import { parseTime } from '../../utils/dates';
 
 // What the three notification services share. docs/reminders.md lists the native behaviour relied on here.
-
-const CHANNEL_IDS = ['reminders', 'prayers'];
 
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -59,7 +57,8 @@ export async function scheduleNotification({ id, kind, title, body, ...timing })
     content: { title, body, data, sound: true, interruptionLevel: isPrayer ? 'timeSensitive' : 'active' },
     trigger: {
       ...createTrigger(timing, library.SchedulableTriggerInputTypes),
-      channelId: isPrayer ? 'prayers' : 'reminders',
+      // The renewal keeps prayer alerts coming, so it must arrive even with the reminders channel disabled.
+      channelId: isPrayer || kind === 'renewal' ? 'prayers' : 'reminders',
     },
   });
 }

@@ -8,7 +8,7 @@ import { addDays, FRIDAY, listDates, MINUTE_MS } from '../dates';
 import { getLocationDate, listPrayerEvents } from '../prayer/timeline';
 
 /** The fixed-time alerts. One without a `weekday` repeats daily. */
-export const RECURRENCE_BY_ALERT_KIND = { bedtime: {}, kahf: { weekday: FRIDAY }, reading: {} };
+const RECURRENCE_BY_ALERT_KIND = { bedtime: {}, kahf: { weekday: FRIDAY }, reading: {} };
 
 export const EMPTY_PLAN = { reminders: [], alerts: [] };
 

@@ -65,6 +65,16 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
+test('the lead switch says that it needs a chosen prayer', async () => {
+  await launchAlerts({ alerts: { leadMinutes: 10 } });
+  expect(getSwitch('تنبيه مسبق')).toHaveTextContent(/اختر صلاة/);
+});
+
+test('a disabled prayer channel shows the system-settings prompt', async () => {
+  await launchAlerts({}, { system: { disabledChannelIds: ['prayers'] } });
+  expect(screen.getByTestId('disabled-channel')).toHaveTextContent(/«تنبيهات الصلاة» متوقفة/);
+});
+
 test('without a location the screen asks for one', async () => {
   await launchAlerts({ location: null });
   expect(screen.queryByRole('switch')).toBeNull();

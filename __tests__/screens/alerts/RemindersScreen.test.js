@@ -102,15 +102,37 @@ describe('permission', () => {
   });
 });
 
+describe("Android's channels", () => {
+  const queryBanner = () => screen.queryByTestId('disabled-channel');
+
+  test('disabling the reminders channel shows the system-settings prompt on return', async () => {
+    const services = await launchReminders();
+    await cycleForeground(services, { disabledChannelIds: ['reminders'] });
+    expect(queryBanner()).toHaveTextContent(/«تذكيرات الأذكار والقراءة» متوقفة.*فتح إعدادات النظام/);
+  });
+
+  test('enabling it again removes the prompt', async () => {
+    const services = await launchReminders({ system: { disabledChannelIds: ['reminders'] } });
+    expect(queryBanner()).toBeOnTheScreen();
+    await cycleForeground(services, { disabledChannelIds: [] });
+    expect(queryBanner()).toBeNull();
+  });
+
+  test('a disabled prayer channel shows no prompt here', async () => {
+    await launchReminders({ system: { disabledChannelIds: ['prayers'] } });
+    expect(queryBanner()).toBeNull();
+  });
+});
+
 test('the exact-alarm row opens the system page', async () => {
   const { notificationCenter } = await launchReminders({ system: { hasAlarmSettings: true } });
-  await pressButton(/التنبيه في الوقت تمامًا/);
+  await pressButton(/التنبيه دون تأخير/);
   expect(notificationCenter.getState().lastOpenedPage).toBe('alarm settings');
 });
 
 test('a phone without an exact-alarm page has no row for it', async () => {
   await launchReminders();
-  expect(screen.queryByText('التنبيه في الوقت تمامًا')).toBeNull();
+  expect(screen.queryByText('التنبيه دون تأخير')).toBeNull();
 });
 
 test('a scheduling failure stays on screen until a retry succeeds', async () => {

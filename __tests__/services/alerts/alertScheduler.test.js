@@ -28,6 +28,11 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ]);
   });
 
+  test('the renewal is on the prayer channel', async () => {
+    const { listRequests } = await scheduleAlerts({ ...PRAYER_ALERT, id: 'renewal', kind: 'renewal' });
+    expect(listRequests()[0].trigger.channelId).toBe('prayers');
+  });
+
   test("Friday is the native calendars' weekday 6", async () => {
     const { listRequests } = await scheduleAlerts(KAHF_ALERT);
     expect(listRequests()[0].trigger).toEqual({

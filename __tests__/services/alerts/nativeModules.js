@@ -65,12 +65,17 @@ export function loadServices(platform = 'ios', version = 34) {
   // jest-expo's mocks look like Expo Go, in which the library behaves differently.
   jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
-  // Jest resolves the library's iOS files, in which this function does nothing.
+  // Jest resolves the library's iOS files, in which the channel functions do nothing.
+  const getChannel = jest.fn();
   const setChannel = jest.fn();
   const onLibraryLoad = jest.fn();
   jest.doMock('expo-notifications', () => {
     onLibraryLoad();
-    return { ...jest.requireActual('expo-notifications'), setNotificationChannelAsync: setChannel };
+    return {
+      ...jest.requireActual('expo-notifications'),
+      getNotificationChannelAsync: getChannel,
+      setNotificationChannelAsync: setChannel,
+    };
   });
 
   const { Linking, Platform } = require('react-native');
@@ -82,6 +87,7 @@ export function loadServices(platform = 'ios', version = 34) {
     ...native,
     Linking,
     onLibraryLoad,
+    getChannel,
     setChannel,
   };
 }

@@ -17,6 +17,16 @@ test('reading the permission does not ask the user', async () => {
 });
 
 test.each([
+  ['with the importance NONE', true, { importance: 2 }],
+  ['that is only silenced', false, { importance: 4 }],
+  ['on Android 7', false, null],
+])('whether a channel %s is disabled is %s', async (description, expectedValue, channel) => {
+  const { getChannel, notificationAccess } = loadServices('android');
+  getChannel.mockResolvedValue(channel);
+  expect(await notificationAccess.isChannelDisabled('prayers')).toBe(expectedValue);
+});
+
+test.each([
   ['android', 30, false],
   ['android', 31, true],
   ['ios', '31.0', false],
