@@ -8,13 +8,16 @@ import {
 import { Platform } from 'react-native';
 
 const TIMEOUT_MS = 10_000;
+/** GPS without a network often outlasts the timeout. A retry accepts the fix that arrived in between. */
+const MAX_FIX_AGE_MS = 120_000;
 /** GeolocationPositionError.PERMISSION_DENIED */
 const WEB_PERMISSION_DENIED = 1;
 
 const OPTIONS_BY_PLATFORM = {
   // Below High, Android leaves GPS off and finds no position offline. The settings dialog asks for network
-  // location, and declining it fails a request that GPS could answer.
-  android: { accuracy: Accuracy.High, mayShowUserSettingsDialog: false },
+  // location, and declining it fails a request that GPS could answer. For a single request, `timeInterval` is
+  // the maximum age of a cached fix.
+  android: { accuracy: Accuracy.High, mayShowUserSettingsDialog: false, timeInterval: MAX_FIX_AGE_MS },
   // iOS waits until it reaches the requested accuracy. Balanced is 100 m; High, 10 m, is slow indoors.
   ios: { accuracy: Accuracy.Balanced },
   // The default accepts a cached position of any age.
