@@ -42,8 +42,9 @@ const LOW_SUN = `
 
 /** Legible at 16 to 24 pixels. */
 const SIMPLIFIED_LOW_SUN = `
-  <path d="M-15 9a15 15 0 0 1 30 0z" fill="black"/>
-  <path d="M-23 19h46M0-15v-9M-17-8l-6-6M17-8l6-6" stroke="black" stroke-width="7" stroke-linecap="round"/>`;
+  <circle r="31.5" fill="black"/>
+  <path d="M-15 1a15 15 0 0 1 30 0z" fill="white"/>
+  <path d="M-22 9h44M-8 19h16M0-20v-4M-15-14l-3-3M15-14l3-3" stroke="white" stroke-width="5" stroke-linecap="round"/>`;
 
 function createIconPage({ size, markRatio, color = GOLD, background = 'none', isSimplified = false }) {
   return `<!doctype html>
