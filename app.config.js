@@ -69,12 +69,17 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
-    // Keeps an iPad in portrait, the orientation to which the compass heading refers.
+    // Without it, an iPad rotates to every orientation.
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
     // Lets a prayer alert through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleDevelopmentRegion: 'ar', RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      RCTAsyncStorageExcludeFromBackup: true,
+      // "portrait" also allows upside down, in which the qibla needle would be reversed.
+      'UISupportedInterfaceOrientations~ipad': ['UIInterfaceOrientationPortrait'],
+    },
     privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
   },
   android: {
