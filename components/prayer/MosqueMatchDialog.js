@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { MAX_ADJUSTMENT_MINUTES, PRAYER_NAMES } from '../../constants/prayerMethods';
+import { MAX_ADJUSTMENT_MINUTES, PRAYER_METHODS, PRAYER_NAMES } from '../../constants/prayerMethods';
 import { SPACE } from '../../constants/scales';
-import { formatSignedNumber } from '../../locales/formats';
+import { useSetting } from '../../hooks/useSetting';
+import { formatSignedNumber, formatTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
 import ConfirmDialog from '../dialogs/ConfirmDialog';
 import Dialog from '../dialogs/Dialog';
@@ -23,8 +24,9 @@ function NoMatchDialog({ unmatchedNames, onClose }) {
   );
 }
 
-/** Shows a `result` of findMosqueMatch, and asks before applying a match. */
-export default function MosqueMatchDialog({ result: { match, unmatchedNames }, onApply, onClose }) {
+/** Shows the `result` of findMosqueMatch for the mosque's `times`, and asks before applying a match. */
+export default function MosqueMatchDialog({ result: { match, unmatchedNames }, times, onApply, onClose }) {
+  const ramadanIsha = useSetting('ramadanIsha');
   if (!match) return <NoMatchDialog unmatchedNames={unmatchedNames} onClose={onClose} />;
 
   return (
@@ -39,17 +41,30 @@ export default function MosqueMatchDialog({ result: { match, unmatchedNames }, o
       onClose={onClose}
     >
       {PRAYER_NAMES.map((name) => (
-        <Row key={name} accessible isSpread style={styles.row}>
-          <AppText>{translate(`prayerNames.${name}`)}</AppText>
-          <AppText testID={`mosque-adjustment-${name}`} variant="bodyBold">
+        <Row key={name} accessible canWrap style={styles.row}>
+          <AppText style={styles.name}>{translate(`prayerNames.${name}`)}</AppText>
+          <AppText color="muted">{formatTime(times[name])}</AppText>
+          <AppText
+            testID={`mosque-adjustment-${name}`}
+            variant="bodyBold"
+            align="center"
+            style={styles.minutes}
+          >
             {formatSignedNumber(match.adjustments[name])}
           </AppText>
         </Row>
       ))}
+      {ramadanIsha && 'ramadanIshaMinutes' in PRAYER_METHODS[match.method] && (
+        <AppText variant="small" color="accent">
+          {translate('monthTable.ramadanNote')}
+        </AppText>
+      )}
     </ConfirmDialog>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACE.xs },
+  name: { flexGrow: 1 },
+  minutes: { minWidth: 40 },
 });

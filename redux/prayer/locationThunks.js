@@ -1,13 +1,10 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
 import { cityDataResource } from '../../constants/cities';
-import { NO_ADJUSTMENTS } from '../../constants/prayerMethods';
 import { translate } from '../../locales/translate';
 import { findNearestCity } from '../../utils/prayer/cities';
-import { hasAdjustments } from '../../utils/prayer/config';
 import { getDistanceKm } from '../../utils/prayer/geometry';
 import { isKnownTimeZone } from '../../utils/timeZones';
-import { noticeShown } from '../sessionSlice';
-import { selectSettings, settingsChanged } from '../settingsSlice';
+import { dropLocalAdjustments } from './adjustmentThunks';
 import { locationChanged, selectLocation } from './locationSlice';
 
 const SAME_CITY_KM = 25;
@@ -17,16 +14,6 @@ function isAnotherCity(previous, next) {
     previous.source === 'manual' && next.source === 'manual' && previous.name !== next.name;
   return areDifferentListedCities || getDistanceKm(previous, next) > SAME_CITY_KM;
 }
-
-/** Adjustments, and a method that was fitted to a mosque, hold for one city only. */
-const dropLocalAdjustments = () => (dispatch, getState) => {
-  const { adjustments, mosqueMatched } = selectSettings(getState());
-  if (!mosqueMatched && !hasAdjustments(adjustments)) return;
-
-  const methodChanges = mosqueMatched ? { method: 'auto', asr: 'auto', mosqueMatched: false } : {};
-  dispatch(settingsChanged({ ...methodChanges, adjustments: NO_ADJUSTMENTS }));
-  dispatch(noticeShown(translate(mosqueMatched ? 'location.matchDropped' : 'location.adjustmentsDropped')));
-};
 
 const changeLocation = (location) => (dispatch, getState) => {
   const previousLocation = selectLocation(getState());

@@ -15,10 +15,9 @@ import { SPACE } from '../../constants/scales';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatGregorianDate, formatList, formatTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
+import { applyMosqueMatch } from '../../redux/prayer/adjustmentThunks';
 import { selectLocation } from '../../redux/prayer/locationSlice';
 import { selectLocationDate, selectPrayerConfig } from '../../redux/prayer/prayerSelectors';
-import { noticeShown } from '../../redux/sessionSlice';
-import { settingsChanged } from '../../redux/settingsSlice';
 import { findMosqueMatch, getAdhanTimes } from '../../utils/prayer/mosqueMatch';
 
 function AdhanField({ name, time, onChange }) {
@@ -49,8 +48,7 @@ function MosqueMatchForm({ location, ...headerProps }) {
   const { discardDialog, closeForm } = useDiscardGuard(hasChanges);
 
   function applyMatch(match) {
-    dispatch(settingsChanged({ ...match, mosqueMatched: true }));
-    dispatch(noticeShown(translate('mosqueMatch.applied')));
+    dispatch(applyMosqueMatch(match));
     closeForm();
   }
 
@@ -80,7 +78,14 @@ function MosqueMatchForm({ location, ...headerProps }) {
           />
         ))}
       </Section>
-      {result && <MosqueMatchDialog result={result} onApply={applyMatch} onClose={() => setResult(null)} />}
+      {result && (
+        <MosqueMatchDialog
+          result={result}
+          times={times}
+          onApply={applyMatch}
+          onClose={() => setResult(null)}
+        />
+      )}
       {discardDialog && <ConfirmDialog {...discardDialog} />}
     </Screen>
   );
