@@ -1,5 +1,5 @@
 export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'];
-export const PRAYER_NAMES = TIME_NAMES.filter((name) => name !== 'sunrise');
+export const OBLIGATORY_PRAYERS = TIME_NAMES.filter((name) => name !== 'sunrise');
 
 /**
  * Angles are degrees below the horizon. A method has either `ishaAngle` or `ishaMinutes` (after Maghrib).

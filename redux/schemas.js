@@ -8,7 +8,7 @@ import {
   MAX_ADJUSTMENT_MINUTES,
   MAX_HIJRI_OFFSET_DAYS,
   METHOD_IDS,
-  PRAYER_NAMES,
+  OBLIGATORY_PRAYERS,
   TIME_NAMES,
 } from '../constants/prayerMethods';
 import { FONT_SCALE } from '../constants/scales';
@@ -57,7 +57,7 @@ export const settingsSchema = createObjectField({
 });
 
 export const alertsSchema = createObjectField({
-  prayers: createUniformField(PRAYER_NAMES, createBooleanField(false)),
+  prayers: createUniformField(OBLIGATORY_PRAYERS, createBooleanField(false)),
   leadMinutes: v.fallback(createIntegerSchema(0, MAX_LEAD_MINUTES), 0),
   followsPrayer: createUniformField(['morning', 'evening'], createBooleanField(false)),
   bedtime: createReminderField(false, '22:00'),

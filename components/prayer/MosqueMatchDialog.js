@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MAX_ADJUSTMENT_MINUTES, PRAYER_METHODS, PRAYER_NAMES } from '../../constants/prayerMethods';
+import { MAX_ADJUSTMENT_MINUTES, PRAYER_METHODS, OBLIGATORY_PRAYERS } from '../../constants/prayerMethods';
 import { SPACE } from '../../constants/scales';
 import { useSetting } from '../../hooks/useSetting';
 import { formatSignedNumber, formatTime } from '../../locales/formats';
@@ -40,7 +40,7 @@ export default function MosqueMatchDialog({ result: { match, unmatchedNames }, t
       onConfirm={() => onApply(match)}
       onClose={onClose}
     >
-      {PRAYER_NAMES.map((name) => (
+      {OBLIGATORY_PRAYERS.map((name) => (
         <Row key={name} accessible canWrap style={styles.row}>
           <AppText style={styles.name}>{translate(`prayerNames.${name}`)}</AppText>
           <AppText color="muted">{formatTime(times[name])}</AppText>

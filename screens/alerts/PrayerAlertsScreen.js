@@ -5,7 +5,7 @@ import NotificationSwitch from '../../components/alerts/NotificationSwitch';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import LocationPrompt from '../../components/prayer/LocationPrompt';
-import { PRAYER_NAMES } from '../../constants/prayerMethods';
+import { OBLIGATORY_PRAYERS } from '../../constants/prayerMethods';
 import { useCurrentPrayerDay } from '../../hooks/alerts/useCurrentPrayerDay';
 import { formatZonedTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
@@ -21,7 +21,7 @@ function AlertSettings({ tz }) {
     <>
       <NotificationStatus channelId="prayers" />
       <Section title={translate('prayerAlerts.atPrayer')} note={translate('prayerAlerts.renewalNote')}>
-        {PRAYER_NAMES.map((name) => (
+        {OBLIGATORY_PRAYERS.map((name) => (
           <NotificationSwitch
             key={name}
             title={translate(`prayerNames.${name}`)}
@@ -33,7 +33,7 @@ function AlertSettings({ tz }) {
       </Section>
       <LeadAlertSection
         leadMinutes={leadMinutes}
-        hasChosenPrayer={PRAYER_NAMES.some((name) => prayers[name])}
+        hasChosenPrayer={OBLIGATORY_PRAYERS.some((name) => prayers[name])}
         onChange={(minutes) => dispatch(alertsChanged({ leadMinutes: minutes }))}
       />
     </>

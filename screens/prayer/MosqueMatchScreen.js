@@ -10,7 +10,7 @@ import Section from '../../components/layout/Section';
 import LocationPrompt from '../../components/prayer/LocationPrompt';
 import MosqueMatchDialog from '../../components/prayer/MosqueMatchDialog';
 import AppText from '../../components/text/AppText';
-import { PRAYER_NAMES } from '../../constants/prayerMethods';
+import { OBLIGATORY_PRAYERS } from '../../constants/prayerMethods';
 import { SPACE } from '../../constants/scales';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatGregorianDate, formatList, formatTime } from '../../locales/formats';
@@ -44,7 +44,7 @@ function MosqueMatchForm({ location, ...headerProps }) {
   const currentTimes = getAdhanTimes(config, date);
   const [times, setTimes] = useState(currentTimes);
   const [result, setResult] = useState(null);
-  const hasChanges = PRAYER_NAMES.some((name) => times[name] !== currentTimes[name]);
+  const hasChanges = OBLIGATORY_PRAYERS.some((name) => times[name] !== currentTimes[name]);
   const { discardDialog, closeForm } = useDiscardGuard(hasChanges);
 
   function applyMatch(match) {
@@ -69,7 +69,7 @@ function MosqueMatchForm({ location, ...headerProps }) {
         {translate('mosqueMatch.instructions')}
       </AppText>
       <Section>
-        {PRAYER_NAMES.map((name) => (
+        {OBLIGATORY_PRAYERS.map((name) => (
           <AdhanField
             key={name}
             name={name}

@@ -3,7 +3,7 @@ import {
   MAX_ADJUSTMENT_MINUTES,
   METHOD_IDS,
   NO_ADJUSTMENTS,
-  PRAYER_NAMES,
+  OBLIGATORY_PRAYERS,
 } from '../../constants/prayerMethods';
 import { getZonedTime, MINUTES_PER_DAY, parseTime } from '../dates';
 import { sumNumbers } from '../numbers';
@@ -27,11 +27,12 @@ function countMinutesBetween(startTime, endTime) {
 function evaluateCandidate(config, date, mosqueTimes) {
   const times = getAdhanTimes({ ...config, adjustments: NO_ADJUSTMENTS }, date);
   const adjustments = { ...NO_ADJUSTMENTS };
-  for (const name of PRAYER_NAMES) adjustments[name] = countMinutesBetween(times[name], mosqueTimes[name]);
+  for (const name of OBLIGATORY_PRAYERS)
+    adjustments[name] = countMinutesBetween(times[name], mosqueTimes[name]);
 
   return {
     match: { method: config.method, asr: config.asr, adjustments },
-    unmatchedNames: PRAYER_NAMES.filter((name) => Math.abs(adjustments[name]) > MAX_ADJUSTMENT_MINUTES),
+    unmatchedNames: OBLIGATORY_PRAYERS.filter((name) => Math.abs(adjustments[name]) > MAX_ADJUSTMENT_MINUTES),
     totalMinutes: sumNumbers(Object.values(adjustments).map(Math.abs)),
   };
 }

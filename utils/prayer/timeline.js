@@ -1,4 +1,4 @@
-import { PRAYER_NAMES } from '../../constants/prayerMethods';
+import { OBLIGATORY_PRAYERS } from '../../constants/prayerMethods';
 import { addDays, getZonedDate } from '../dates';
 import { getZone } from '../timeZones';
 import { memoizeByDate } from './memoizeByDate';
@@ -15,7 +15,7 @@ export function getLocationDate(config, now) {
 
 export const listPrayerEvents = memoizeByDate((config, date) => {
   const { times, estimatedNames } = getPrayerDay(config, date);
-  return PRAYER_NAMES.map((name) => ({
+  return OBLIGATORY_PRAYERS.map((name) => ({
     name,
     date,
     timestamp: times[name],

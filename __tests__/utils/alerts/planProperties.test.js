@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { PRAYER_NAMES } from '../../../constants/prayerMethods';
+import { OBLIGATORY_PRAYERS } from '../../../constants/prayerMethods';
 import { parseRecord } from '../../../redux/records';
 import { planNotifications } from '../../../utils/alerts/plan';
 import { DAY_MS, MINUTES_PER_DAY, toTime } from '../../../utils/dates';
@@ -30,7 +30,7 @@ const caseArbitrary = fc
     isAtPrayer: fc.boolean(),
     settings: fc.record({ morningReminder: reminderArbitrary, eveningReminder: reminderArbitrary }),
     alerts: fc.record({
-      prayers: createFlagsArbitrary(PRAYER_NAMES),
+      prayers: createFlagsArbitrary(OBLIGATORY_PRAYERS),
       leadMinutes: fc.nat(60),
       followsPrayer: createFlagsArbitrary(['morning', 'evening']),
       bedtime: reminderArbitrary,
