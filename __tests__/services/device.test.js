@@ -14,7 +14,7 @@ import { flushPromises } from '../support/testServices';
 jest.mock('expo-clipboard');
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
-jest.mock('expo-localization');
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(() => [{ timeZone: 'Etc/UTC' }]) }));
 
 describe('haptics', () => {
   test.each([
@@ -45,7 +45,14 @@ describe('clock', () => {
 
   test("reports the zone of the system's first calendar", () => {
     getCalendars.mockReturnValue([{ timeZone: 'Asia/Amman' }]);
+    jest.advanceTimersByTime(1000);
     expect(clock.getTimeZone()).toBe('Asia/Amman');
+  });
+
+  test('the offset follows a change of zone that Date has not noticed', () => {
+    getCalendars.mockReturnValue([{ timeZone: 'Asia/Kathmandu' }]);
+    jest.advanceTimersByTime(1000);
+    expect(clock.getUtcOffset(Date.parse('2027-01-07T00:00:00Z'))).toBe(345);
   });
 });
 
