@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { SET_SUMMARIES } from '../../constants/adhkarContent';
 import PALETTES from '../../constants/palettes.json';
 import { advanceTimers, launchApp, pressButton, pressElement, runAndFlush } from '../support/renderApp';
@@ -11,6 +12,13 @@ test('the night theme applies at once', async () => {
   await launchSettings();
   await pressElement(screen.getByRole('radio', { name: 'ليلي' }));
   expect(screen.getByText('حجم الخط')).toHaveStyle({ color: PALETTES.night.ink });
+});
+
+test("the theme sets the colour scheme of the system's own views", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await launchSettings({ settings: { theme: 'night' } });
+  await pressElement(screen.getByRole('radio', { name: 'حسب النظام' }));
+  expect(setColorScheme.mock.calls.flat()).toEqual(['dark', 'unspecified']);
 });
 
 test('a font size step resizes the sample', async () => {

@@ -1,28 +1,22 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { MAX_COLUMN_WIDTH } from '../../constants/scales';
-import { createThemedStyles, usePalette } from '../../hooks/useTheme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import RtlView from '../layout/RtlView';
+import SystemBars from './SystemBars';
 
 /** The themed, right-to-left root: a centred column that replaces the splash screen. */
 export default function AppFrame({ children }) {
   const styles = useStyles();
-  const palette = usePalette();
 
-  useEffect(() => {
-    setBackgroundColorAsync(palette.page);
-  }, [palette]);
   useEffect(() => {
     hideSplash();
   }, []);
 
   return (
     <RtlView style={styles.root}>
-      {/* The header behind the status bar is dark in both themes. */}
-      <StatusBar style="light" />
+      <SystemBars />
       <View style={styles.column}>{children}</View>
     </RtlView>
   );
