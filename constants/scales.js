@@ -8,5 +8,5 @@ export const READING_FONT_SIZE = 26;
 export const LINE_HEIGHT_RATIOS = { quran: 2.45, prose: 2.1 };
 export const FONT_SCALE = { min: 0.8, max: 1.6, step: 0.1 };
 
-/** Upper limit of the system text scale inside fixed-size shapes: the header, the tab bar and the stars. */
+/** Upper limit of the system text scale inside fixed-size shapes, and on top of FONT_SCALE. */
 export const MAX_FIXED_TEXT_SCALE = 1.3;

@@ -2,6 +2,7 @@ import Card from '../components/layout/Card';
 import EmptyState from '../components/layout/EmptyState';
 import Screen from '../components/layout/Screen';
 import AppText from '../components/text/AppText';
+import { WEB_FOCUSABLE } from '../hooks/useAccessibility';
 import { translate } from '../locales/translate';
 
 const TOPICS = ['privacy', 'review', 'adhkar', 'quran', 'prayer', 'licences'];
@@ -11,8 +12,7 @@ export default function AboutScreen({ navigation }) {
     <Screen title={translate('settings.pages.About.title')} onBack={navigation.goBack}>
       <EmptyState icon="sunset" title={translate('app.name')} message={translate('about.meaning')} />
       {TOPICS.map((topic) => (
-        // Focusable, so that a keyboard can scroll a page that has no controls.
-        <Card key={topic} tabIndex={0}>
+        <Card key={topic} {...WEB_FOCUSABLE}>
           <AppText role="heading" variant="bodyBold" color="accent">
             {translate(`about.${topic}.title`)}
           </AppText>

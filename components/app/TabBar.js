@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../constants/scales';
 import { createThemedStyles } from '../../hooks/useTheme';
 import Touchable from '../controls/Touchable';
 import Icon from '../ornaments/Icon';
 import AppText from '../text/AppText';
+
+// iOS has no accessibility trait for "tab", so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ tabs }) {
   const styles = useStyles();
@@ -16,7 +19,7 @@ export default function TabBar({ tabs }) {
         <Touchable
           key={testID}
           testID={testID}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={label}
           aria-selected={isSelected}
           onPress={onPress}
@@ -28,6 +31,7 @@ export default function TabBar({ tabs }) {
           <AppText
             variant={isSelected ? 'captionBold' : 'caption'}
             color={isSelected ? 'ink' : 'muted'}
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           >
             {label}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_FIXED_TEXT_SCALE, RADIUS } from '../../constants/scales';
-import { useAnnouncement, WEB_LIVE_REGION } from '../../hooks/useAccessibility';
+import { useAnnouncementAfterInput, WEB_LIVE_REGION } from '../../hooks/useAccessibility';
 import { useRepeatingPress } from '../../hooks/useRepeatingPress';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { translate } from '../../locales/translate';
@@ -22,11 +21,10 @@ export default function Stepper({
   testID,
 }) {
   const styles = useStyles();
-  const [hasStepped, setHasStepped] = useState(false);
-  useAnnouncement(hasStepped && valueText);
+  const startAnnouncing = useAnnouncementAfterInput(valueText);
 
   function handleStep(direction) {
-    setHasStepped(true);
+    startAnnouncing();
     onStep(direction);
   }
 

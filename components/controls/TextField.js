@@ -5,9 +5,19 @@ import { useAnnouncement } from '../../hooks/useAccessibility';
 import { createThemedStyles, usePalette } from '../../hooks/useTheme';
 import AppText from '../text/AppText';
 
-export default function TextField({ label, isLabelHidden = false, errorMessage, style, ...inputProps }) {
+const LINE_HEIGHT = 30;
+
+export default function TextField({
+  label,
+  isLabelHidden = false,
+  minLineCount = 1,
+  errorMessage,
+  style,
+  ...inputProps
+}) {
   const styles = useStyles();
   const palette = usePalette();
+  const minHeight = MIN_TOUCH_SIZE + (minLineCount - 1) * LINE_HEIGHT;
   useAnnouncement(errorMessage);
 
   return (
@@ -23,7 +33,12 @@ export default function TextField({ label, isLabelHidden = false, errorMessage, 
         placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-        style={[styles.input, inputProps.multiline && styles.multiline, errorMessage && styles.invalid]}
+        style={[
+          styles.input,
+          { minHeight },
+          inputProps.multiline && styles.multiline,
+          errorMessage && styles.invalid,
+        ]}
         {...inputProps}
       />
       {errorMessage && (
@@ -37,7 +52,6 @@ export default function TextField({ label, isLabelHidden = false, errorMessage, 
 
 const useStyles = createThemedStyles((palette) => ({
   input: {
-    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.md,

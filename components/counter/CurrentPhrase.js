@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/scales';
+import { MAX_FIXED_TEXT_SCALE, SPACE } from '../../constants/scales';
+import { WEB_FOCUSABLE } from '../../hooks/useAccessibility';
 import { translate } from '../../locales/translate';
 import { removeVowelMarks } from '../../utils/vowelMarks';
 import AppText from '../text/AppText';
@@ -11,7 +12,7 @@ const SHORT_PHRASE_LENGTH = 24;
 /** A long phrase scrolls rather than squeezing the dial out. Tapping the phrase counts too. */
 export default memo(function CurrentPhrase({ phrase, nextPhrase, onCount }) {
   return (
-    <ScrollView tabIndex={0} style={styles.container}>
+    <ScrollView style={styles.container} {...WEB_FOCUSABLE}>
       <Pressable accessible={false} tabIndex={-1} onPress={onCount} style={styles.content}>
         <ReadingText
           testID="counter-phrase"
@@ -21,7 +22,13 @@ export default memo(function CurrentPhrase({ phrase, nextPhrase, onCount }) {
           {phrase.text}
         </ReadingText>
         {nextPhrase !== phrase && (
-          <AppText variant="small" color="muted" align="center" numberOfLines={1}>
+          <AppText
+            variant="small"
+            color="muted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {translate('counter.nextPhrase', { phrase: removeVowelMarks(nextPhrase.text) })}
           </AppText>
         )}

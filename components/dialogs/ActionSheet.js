@@ -27,6 +27,7 @@ export default function ActionSheet({ title, actions, onClose }) {
       {actions.map((action) => (
         <ListRow
           key={action.label}
+          isChevronHidden
           icon={action.icon}
           title={action.label}
           onPress={() => chooseAction(action)}

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../../constants/scales';
+import { WEB_FOCUSABLE } from '../../hooks/useAccessibility';
 import { createThemedStyles } from '../../hooks/useTheme';
 import Button from '../controls/Button';
 import Row from '../layout/Row';
@@ -31,7 +32,7 @@ export default function Dialog({ title, buttons, onClose, children, ...modalProp
             <AppText role="heading" variant="largeBold">
               {title}
             </AppText>
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} {...WEB_FOCUSABLE}>
               {children}
             </ScrollView>
             <Row canWrap>

@@ -4,8 +4,17 @@ import Touchable from '../controls/Touchable';
 import Icon from '../ornaments/Icon';
 import AppText from '../text/AppText';
 
-/** A titled row. `children` sit at its end; a row that has `onPress` and no children shows a chevron there. */
-export default function ListRow({ icon, title, subtitle, titleVariant = 'body', style, children, ...props }) {
+/** A titled row. `children` sit at its end; without them, a row that has `onPress` shows a chevron there. */
+export default function ListRow({
+  icon,
+  title,
+  subtitle,
+  titleVariant = 'body',
+  isChevronHidden = false,
+  style,
+  children,
+  ...props
+}) {
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...props}>
@@ -18,7 +27,7 @@ export default function ListRow({ icon, title, subtitle, titleVariant = 'body', 
           </AppText>
         )}
       </View>
-      {children ?? (props.onPress && <Icon name="chevron-left" color="muted" />)}
+      {children ?? (props.onPress && !isChevronHidden && <Icon name="chevron-left" color="muted" />)}
     </Container>
   );
 }

@@ -5,6 +5,9 @@ import { createThemedStyles } from '../../hooks/useTheme';
 const TEXT_COLORS = ['ink', 'muted', 'accent', 'done', 'danger', 'onBrand', 'brandDeep'];
 // In a right-to-left layout, React Native swaps "left" and "right"; a browser does not.
 const START_ALIGNMENT = Platform.OS === 'web' ? 'right' : 'left';
+// Yoga subtracts two 32-bit offsets to get a height. Far down a list the result can fall just short of the
+// text's, and iOS then drops the last line. A fractional height makes Yoga round up by a pixel instead.
+const ROUNDING_PADDING = Platform.select({ ios: { paddingBottom: 0.05 } });
 
 /** All text goes through this component, which settles its font, colour, direction and alignment. */
 export default function AppText({ variant = 'body', color = 'ink', align = 'start', style, ...textProps }) {
@@ -17,6 +20,7 @@ const createVariant = (fontFamily, fontSize) => ({
   fontSize,
   lineHeight: Math.round(fontSize * 1.75),
   writingDirection: 'rtl',
+  ...ROUNDING_PADDING,
 });
 
 const variants = StyleSheet.create({

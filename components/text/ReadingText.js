@@ -1,5 +1,5 @@
 import { FONTS } from '../../constants/fonts';
-import { LINE_HEIGHT_RATIOS, READING_FONT_SIZE } from '../../constants/scales';
+import { LINE_HEIGHT_RATIOS, MAX_FIXED_TEXT_SCALE, READING_FONT_SIZE } from '../../constants/scales';
 import { useSetting } from '../../hooks/useSetting';
 import AppText from './AppText';
 
@@ -13,5 +13,7 @@ export default function ReadingText({ isQuran = false, sizeRatio = 1, style, ...
     // Android 15 clips the first letter of a line unless the Text itself has padding.
     paddingHorizontal: Math.ceil(fontSize / 4),
   };
-  return <AppText style={[readingStyle, style]} {...textProps} />;
+  return (
+    <AppText maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE} style={[readingStyle, style]} {...textProps} />
+  );
 }

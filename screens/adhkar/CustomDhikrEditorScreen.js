@@ -56,7 +56,7 @@ export default function CustomDhikrEditorScreen({ navigation, route }) {
     >
       <TextField
         multiline
-        rows={6}
+        minLineCount={6}
         label={translate('adhkar.custom.text')}
         value={draft.text}
         errorMessage={hasSubmitted && formatFieldError(text.error)}
