@@ -24,13 +24,26 @@ export default function CounterDial({ count, target, onCount }) {
       setSize(Math.floor(Math.min(MAX_SIZE, layout.width - 2 * SPACE.lg, layout.height)));
   }
 
+  // Touches count as they end, because onPress fires only once for two thumbs whose touches overlap.
+  function countTouch(event) {
+    // Stops a browser from following the touch with a click.
+    event.preventDefault();
+    onCount();
+  }
+
+  /** Counts an activation by mouse, keyboard or screen reader. */
+  function countPress(event) {
+    if (!event.nativeEvent.changedTouches) onCount();
+  }
+
   return (
     <Pressable
       testID="counter-tap"
       role="button"
       aria-label={translate('counter.tapLabel', { count, target })}
       onLayout={fitToLayout}
-      onPress={onCount}
+      onTouchEnd={countTouch}
+      onPress={countPress}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: 60 }))}
       onPressOut={() => scale.set(withTiming(1, { duration: 120 }))}
       style={styles.area}
@@ -60,6 +73,13 @@ export default function CounterDial({ count, target, onCount }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: MIN_SIZE, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
+  area: {
+    flex: 1,
+    minHeight: MIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    userSelect: 'none',
+    touchAction: 'none',
+  },
   ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

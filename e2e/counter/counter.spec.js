@@ -26,6 +26,20 @@ test('500 touches of 40 ms make five rounds that survive a restart', async ({ pa
   await expect(page.getByTestId('counter-count')).toHaveText('0');
 });
 
+test('overlapping touches of two thumbs count one each', async ({ page }) => {
+  await openApp(page, '/counter');
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.tapWithOverlap(await getCenter(page.getByTestId('counter-tap')));
+  await expect(page.getByTestId('counter-count')).toHaveText('2');
+});
+
+test('a touch and a mouse click count one each', async ({ page }) => {
+  await openApp(page, '/counter');
+  await page.getByTestId('counter-tap').tap();
+  await page.getByTestId('counter-tap').click();
+  await expect(page.getByTestId('counter-count')).toHaveText('2');
+});
+
 test('Space and Enter count from a keyboard', async ({ page }) => {
   await openApp(page, '/counter');
   await page.getByTestId('counter-tap').focus();

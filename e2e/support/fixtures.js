@@ -34,8 +34,9 @@ export async function openApp(page, path, { records, now = `${TODAY}T08:00:00+02
   if (now) await page.clock.install({ time: new Date(now) });
   await page.addInitScript(
     (entries) => {
-      // A reload must find what the app stored, not the seed.
-      if (localStorage.length === 0) for (const [key, value] of entries) localStorage.setItem(key, value);
+      // A reload must find what the app stored, not the seed. about:blank has no storage.
+      if (location.protocol === 'about:' || localStorage.length > 0) return;
+      for (const [key, value] of entries) localStorage.setItem(key, value);
     },
     toStorageEntries(createReturningUser(records)),
   );

@@ -20,6 +20,13 @@ export async function createTouchscreen(page) {
       await sleep(durationMs);
       await sendTouch('touchEnd');
     },
+    /** The second finger lands before the first one lifts. */
+    async tapWithOverlap({ x, y }) {
+      const fingers = [-30, 30].map((offset, id) => ({ id, x: x + offset, y }));
+      await sendTouch('touchStart', fingers[0]);
+      await sendTouch('touchStart', ...fingers);
+      for (const finger of fingers) await sendTouch('touchEnd', finger);
+    },
     async swipe({ x, y }, distanceY, holdMs = 0) {
       await sendTouch('touchStart', { x, y });
       await sleep(holdMs);

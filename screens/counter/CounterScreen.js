@@ -2,13 +2,12 @@ import { useCallback, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import Button from '../../components/controls/Button';
+import CounterControls from '../../components/counter/CounterControls';
 import CounterDial from '../../components/counter/CounterDial';
 import CurrentPhrase from '../../components/counter/CurrentPhrase';
 import SequencePicker from '../../components/counter/SequencePicker';
 import ConfirmDialog from '../../components/dialogs/ConfirmDialog';
-import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
-import AppText from '../../components/text/AppText';
 import { SPACE } from '../../constants/scales';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { translate } from '../../locales/translate';
@@ -70,26 +69,12 @@ export default function CounterScreen({ navigation }) {
         onCount={countTap}
       />
       <LiveDial target={phrase.target} onCount={countTap} />
-      <Row isSpread canWrap style={styles.controls}>
-        <Button
-          testID="counter-undo"
-          variant="secondary"
-          icon="corner-up-right"
-          label={translate('common.undo')}
-          disabled={isAtStart}
-          onPress={() => dispatch(undoBead())}
-        />
-        <AppText testID="counter-rounds" variant="bodyBold">
-          {translate('counter.rounds', { rounds })}
-        </AppText>
-        <Button
-          variant="secondary"
-          icon="rotate-ccw"
-          label={translate('counter.reset')}
-          disabled={isAtStart}
-          onPress={() => setOpenDialog('reset')}
-        />
-      </Row>
+      <CounterControls
+        rounds={rounds}
+        isAtStart={isAtStart}
+        onUndo={() => dispatch(undoBead())}
+        onReset={() => setOpenDialog('reset')}
+      />
       {openDialog === 'picker' && (
         <SequencePicker
           sequences={sequences}
@@ -114,5 +99,4 @@ export default function CounterScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   sequence: { alignSelf: 'center', maxWidth: '90%', marginTop: SPACE.sm },
-  controls: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, columnGap: SPACE.xs },
 });

@@ -26,6 +26,16 @@ test('the tap that reaches the target moves to the next phrase', async () => {
   expectPosition(SECOND_PHRASE, 0);
 });
 
+test('a touch, for which a phone sends both a touch end and a press, counts once', async () => {
+  await launchCounter({ count: 0 });
+  const event = { nativeEvent: { changedTouches: [{ identifier: 0 }] }, preventDefault() {} };
+  await runAndFlush(() => {
+    fireEvent(screen.getByTestId('counter-tap'), 'touchEnd', event);
+    fireEvent.press(screen.getByTestId('counter-tap'), event);
+  });
+  expectPosition(FIRST_PHRASE, 1);
+});
+
 test('the last phrase completes a round', async () => {
   await launchCounter({ phraseIndex: 2, count: 33 });
   await pressTestId('counter-tap');
