@@ -29,8 +29,13 @@ export const files = {
 
   /** Resolves to `{ size, readText() }`, or to null if the user cancels. */
   async pickFile() {
-    // Any type: Android providers often report a JSON file as application/octet-stream.
-    const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
+    const { canceled, assets } = await getDocumentAsync({
+      // Android providers often report a JSON file as application/octet-stream.
+      type: '*/*',
+      base64: false,
+      // Android would copy a file of any size on the main thread. File reads its content URI directly.
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
     if (canceled) return null;
 
     const file = Platform.OS === 'web' ? assets[0].file : new File(assets[0].uri);

@@ -81,7 +81,7 @@ test.each([
   ['truncated', () => backupText.slice(0, backupText.length / 2)],
   ['foreign', () => '{"name":"another app"}'],
   ['foreign', () => '%PDF-1.7'],
-  ['encoding', () => Buffer.from(`\ufeff${backupText}`, 'utf16le').toString()],
+  ['foreign', () => Buffer.from(`\ufeff${backupText}`, 'utf16le').toString()],
   ['newer', () => changeBackup({ format: 2 })],
   ['incomplete', () => changeBackup({ records: {} })],
   ['invalidRecord', () => changeBackup({ records: { settings: {}, streak: { current: -4 } } })],

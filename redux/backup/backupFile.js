@@ -45,8 +45,6 @@ export function parseBackup(fileText) {
   // String.trim also removes a byte order mark.
   const text = fileText.trim();
   if (text === '') return { error: 'empty' };
-  // UTF-16 decoded as UTF-8 has a NUL beside every ASCII character.
-  if (/^\ufffd{0,2}\0?\{\0/.test(text)) return { error: 'encoding' };
 
   let file;
   try {
