@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { SET_CATEGORIES } from '../../constants/adhkarCategories';
 import { SET_SUMMARIES } from '../../constants/adhkarContent';
 import { METHOD_IDS, NO_ADJUSTMENTS } from '../../constants/prayerMethods';
+import { VERSE_COUNT } from '../../constants/quranMetadata';
 import { customDhikrDeleted, customDhikrSaved } from '../../redux/adhkar/customAdhkarSlice';
 import { favouriteToggled } from '../../redux/adhkar/favouritesSlice';
 import * as progressThunks from '../../redux/adhkar/progressThunks';
@@ -15,7 +16,13 @@ import {
   updateSequence,
 } from '../../redux/counter/sequencesSlice';
 import { chooseCity } from '../../redux/prayer/locationThunks';
+import { bookmarkToggled } from '../../redux/quran/bookmarksSlice';
+import { planRemoved, startPlan } from '../../redux/quran/readingPlanSlice';
+import { completeScope, relocateFullScope, saveReading } from '../../redux/quran/readingThunks';
 import { fontScaleStepped, settingsChanged } from '../../redux/settingsSlice';
+import { addDays } from '../../utils/dates';
+import { getScopeRange, SCOPE_IDS } from '../../utils/quran/scopes';
+import { getPageNumber } from '../../utils/quran/verseReference';
 import { finishSet } from './adhkar';
 
 const CITIES = [
@@ -25,6 +32,8 @@ const CITIES = [
 
 const category = fc.constantFrom(...SET_CATEGORIES);
 const index = fc.nat(40);
+const verseIndex = fc.nat(VERSE_COUNT - 1);
+const scope = fc.constantFrom(...SCOPE_IDS);
 const id = fc.constantFrom('first', 'second', 'third');
 const text = fc.string({ unit: 'binary', minLength: 1, maxLength: 15 });
 const repeat = fc.integer({ min: 1, max: 4 });
@@ -44,6 +53,20 @@ const dispatchForSequence = (createAction) => (store, sequenceIndex, changes) =>
   const sequence = pickItem(store.getState().sequences, sequenceIndex);
   if (sequence) store.dispatch(createAction(sequence, changes));
 };
+
+function readVerses(store, scopeId, startOffset, verseCount) {
+  const first = getScopeRange(scopeId).first + startOffset;
+  const endIndex = first + verseCount;
+  const passedRanges = [{ first, last: endIndex - 1 }];
+  store.dispatch(
+    saveReading({ scopeId, verseIndex: endIndex, nextPage: getPageNumber(endIndex), passedRanges }),
+  );
+}
+
+function startPlanToday(store, dayCount) {
+  const { today } = store.getState().session;
+  store.dispatch(startPlan({ startDate: today, endDate: addDays(today, dayCount) }));
+}
 
 /** Each action is `[run(store, ...args), ...arbitraries of args]`. */
 const ACTIONS = {
@@ -82,6 +105,12 @@ const ACTIONS = {
   ],
   changeLeadMinutes: [dispatchWith((leadMinutes) => alertsChanged({ leadMinutes })), fc.nat(60)],
   chooseCity: [dispatchWith(chooseCity), fc.constantFrom(...CITIES)],
+  readVerses: [readVerses, scope, index, fc.integer({ min: 1, max: 30 })],
+  relocateFullScope: [dispatchWith(relocateFullScope), verseIndex],
+  completeScope: [dispatchWith(completeScope), scope],
+  toggleBookmark: [dispatchWith(bookmarkToggled), verseIndex],
+  startPlan: [startPlanToday, index],
+  removePlan: [dispatchWith(planRemoved)],
 };
 
 /** An arbitrary `[name, ...args]` for runUserAction. */
