@@ -25,8 +25,9 @@ function useStartup(services) {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    Promise.all([openStore(services), loadInterfaceFonts()]).then(
-      ([store]) => setStartup({ store }),
+    // The fonts are requested first, so that they load while the store's modules are evaluated.
+    Promise.all([loadInterfaceFonts(), openStore(services)]).then(
+      ([, store]) => setStartup({ store }),
       () => setStartup({ hasFailed: true }),
     );
   }, [services, attemptCount]);
