@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { settingsChanged } from '../../redux/settingsSlice';
 import { clampNumber } from '../../utils/numbers';
@@ -13,13 +13,11 @@ export function useAutoScrollControls() {
   const pauseScroll = useCallback(() => setIsActive(false), []);
   useOnLeave(pauseScroll);
 
-  function stepSpeed(direction) {
-    dispatch(
-      settingsChanged({
-        autoScrollSpeed: clampNumber(speed + direction, SCROLL_SPEED.min, SCROLL_SPEED.max),
-      }),
-    );
-  }
-
-  return { isActive, speed, stepSpeed, pauseScroll, toggleScroll: () => setIsActive(!isActive) };
+  return useMemo(() => {
+    function stepSpeed(direction) {
+      const autoScrollSpeed = clampNumber(speed + direction, SCROLL_SPEED.min, SCROLL_SPEED.max);
+      dispatch(settingsChanged({ autoScrollSpeed }));
+    }
+    return { isActive, speed, stepSpeed, pauseScroll, toggleScroll: () => setIsActive(!isActive) };
+  }, [dispatch, isActive, speed, pauseScroll]);
 }

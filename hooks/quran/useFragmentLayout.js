@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { findVerseOffsets } from '../../utils/quran/viewport';
 
@@ -38,11 +38,11 @@ export function useFragmentLayout(index, verses, onLayoutChange) {
   const ref = useRef(null);
   const nativeEvents = useRef({});
 
-  function reportWebLayout() {
+  const reportWebLayout = useCallback(() => {
     // A paragraph on a covered screen has no boxes. onLayout fires when it is displayed again.
     if (!ref.current?.offsetHeight) return;
     onLayoutChange(index, toFragmentLayout(measureWebParagraph(ref.current), ref.current.offsetTop));
-  }
+  }, [index, onLayoutChange]);
 
   // The two events arrive in either order, and neither repeats while its own values are unchanged.
   function reportNativeLayout(nativeEvent) {
@@ -51,7 +51,11 @@ export function useFragmentLayout(index, verses, onLayoutChange) {
       onLayoutChange(index, toFragmentLayout(measureNativeLines(lines, verses), layout.y));
   }
 
-  useLayoutEffect(() => () => onLayoutChange(index, null), [index, onLayoutChange]);
+  useLayoutEffect(() => {
+    // A browser's first onLayout comes a frame later.
+    if (Platform.OS === 'web') reportWebLayout();
+    return () => onLayoutChange(index, null);
+  }, [index, onLayoutChange, reportWebLayout]);
 
   if (Platform.OS === 'web') return { ref, onLayout: reportWebLayout };
   return {

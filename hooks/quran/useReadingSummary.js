@@ -1,16 +1,20 @@
-import { useSelector } from 'react-redux';
+import { useIsFocused } from '@react-navigation/native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectResumeTarget } from '../../redux/quran/lastReadSlice';
 import { selectPortion, selectReadingPlan } from '../../redux/quran/readingPlanSlice';
 import { selectScopes } from '../../redux/quran/scopeSlice';
 import { selectTodayLog } from '../../redux/streak/logSlice';
 
-/** What Home and the Quran index show. It changes with every save of the reader above them. */
+const selectReadingSummary = (state) => ({
+  scopes: selectScopes(state),
+  resumeTarget: selectResumeTarget(state),
+  plan: selectReadingPlan(state),
+  portion: selectPortion(state),
+  todayVerseCount: selectTodayLog(state).quranVerses,
+});
+
+/** What Home and the Quran index show. It is frozen under the reader, whose saves would re-render them. */
 export function useReadingSummary() {
-  return {
-    scopes: useSelector(selectScopes),
-    resumeTarget: useSelector(selectResumeTarget),
-    plan: useSelector(selectReadingPlan),
-    portion: useSelector(selectPortion),
-    todayVerseCount: useSelector((state) => selectTodayLog(state).quranVerses),
-  };
+  const isFocused = useIsFocused();
+  return useSelector(selectReadingSummary, (previous, next) => !isFocused || shallowEqual(previous, next));
 }

@@ -1,6 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { findFragmentIndex } from '../../utils/quran/fragments';
+import { isInRange } from '../../utils/quran/verseReference';
 import { describeViewport, findPassedRange } from '../../utils/quran/viewport';
+
+// The list's own corrections round to a pixel, and must not count as scrolling.
+const MIN_SCROLL_DISTANCE = 2;
 
 /** Without `viewPosition`, the list aligns its last item with the bottom edge. */
 const alignWithTop = (index) => ({ index, viewPosition: 0 });
@@ -63,7 +67,7 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
     [fragments, initialIndex, initialVerseIndex],
   );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isPositioned || !isListReady || initialOffset === null) return;
     listRef.current
       .scrollToIndex({ ...alignWithTop(initialIndex), viewOffset: -initialOffset, animated: false })
@@ -81,34 +85,23 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
     if (!viewport) return;
 
     // Content offsets shift as estimated heights are measured, so distance is taken within a fragment.
-    const distance = previous
-      ? Math.round(scrollOffset - getFragmentTop(previous.index) - previous.offset)
-      : 0;
-    const hasMoved = distance !== 0;
+    const distance = previous ? scrollOffset - getFragmentTop(previous.index) - previous.offset : 0;
+    const hasMoved = Math.abs(distance) >= MIN_SCROLL_DISTANCE;
     if (!previous || hasMoved) {
-      const index = findFragmentIndex(fragments, viewport.verseIndex);
-      previousReport.current = {
-        verseIndex: viewport.verseIndex,
-        index,
-        offset: scrollOffset - getFragmentTop(index),
-      };
+      const { index, top } = geometry.fragments.find((fragment) => isInRange(viewport.verseIndex, fragment));
+      previousReport.current = { verseIndex: viewport.verseIndex, index, offset: scrollOffset - top };
     }
     const passedRange = findPassedRange({ previousVerseIndex, viewport, distance, height, range });
     onViewportChange(viewport, { hasMoved, passedRange });
-  }, [isPositioned, getGeometry, fragments, range, initialVerseIndex, onViewportChange]);
+  }, [isPositioned, getGeometry, range, initialVerseIndex, onViewportChange]);
 
   // A fast scroll can end over a fragment that is measured only afterwards.
   useEffect(reportViewport, [reportViewport, layoutCount]);
 
-  return {
-    listRef,
-    isPositioned,
-    getGeometry,
-    handleFragmentLayout,
-    listProps: {
-      initialScrollIndex: alignWithTop(initialIndex),
-      onReady: () => setIsListReady(true),
-      onScroll: reportViewport,
-    },
-  };
+  const initialScrollProps = useMemo(
+    () => ({ initialScrollIndex: alignWithTop(initialIndex), onReady: () => setIsListReady(true) }),
+    [initialIndex],
+  );
+  const listProps = { ...initialScrollProps, onScroll: reportViewport };
+  return { listRef, listProps, isPositioned, getGeometry, handleFragmentLayout };
 }

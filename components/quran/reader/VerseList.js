@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FONT_SCALE, LINE_HEIGHT_RATIOS, READING_FONT_SIZE, SPACE } from '../../../constants/scales';
 import { useAutoScroll } from '../../../hooks/quran/useAutoScroll';
@@ -56,26 +56,38 @@ export default function VerseList({
     onEnd: pauseScroll,
   });
 
-  const renderFragment = ({ item: fragment, index }) => {
-    const isLast = fragment.last === range.last;
-    return (
-      <View style={styles.fragment}>
-        <FragmentText
-          verseTexts={verseTexts}
-          fragment={fragment}
-          index={index}
-          highlightedVerseIndex={isInRange(highlightedVerseIndex, fragment) ? highlightedVerseIndex : null}
-          onSelectVerse={onSelectVerse}
-          onLayoutChange={handleFragmentLayout}
-        />
-        {/* The space after the last line lets that line scroll to the top. */}
-        <View style={isLast && { minHeight: viewportHeight - MIN_LINE_HEIGHT }}>
-          <PageFooter fragment={fragment} portion={portion} />
-          {isLast && children}
+  const renderFragment = useCallback(
+    ({ item: fragment, index }) => {
+      const isLast = fragment.last === range.last;
+      return (
+        <View style={styles.fragment}>
+          <FragmentText
+            verseTexts={verseTexts}
+            fragment={fragment}
+            index={index}
+            highlightedVerseIndex={isInRange(highlightedVerseIndex, fragment) ? highlightedVerseIndex : null}
+            onSelectVerse={onSelectVerse}
+            onLayoutChange={handleFragmentLayout}
+          />
+          {/* The space after the last line lets that line scroll to the top. */}
+          <View style={isLast && { minHeight: viewportHeight - MIN_LINE_HEIGHT }}>
+            <PageFooter fragment={fragment} portion={portion} />
+            {isLast && children}
+          </View>
         </View>
-      </View>
-    );
-  };
+      );
+    },
+    [
+      range,
+      verseTexts,
+      highlightedVerseIndex,
+      onSelectVerse,
+      handleFragmentLayout,
+      viewportHeight,
+      portion,
+      children,
+    ],
+  );
 
   return (
     <View style={[styles.fill, !isPositioned && styles.hidden]}>
