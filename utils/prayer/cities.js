@@ -47,6 +47,12 @@ export function createCityIndex({ rows, searchKeys, countryNames }) {
   return { cities: rows.map(parseCityRow), searchKeys, countryKeys: new Map(countryKeys) };
 }
 
+const createKeyPatterns = (text) => ({
+  wholeName: `| ${text} |`,
+  nameStart: `| ${text}`,
+  wordStart: ` ${text}`,
+});
+
 /**
  * Ranks whole names, then the cities of a country named in full, name starts, word starts and other matches; by
  * population within each rank.
@@ -56,16 +62,16 @@ export function searchCities({ cities, searchKeys, countryKeys }, query) {
   if (foldedQuery === '') return [];
 
   const bareQuery = removeArticles(foldedQuery);
-  const joinedQuery = foldedQuery.replaceAll(' ', '');
-  const joinedStartPattern = `| ${joinedQuery}`;
   const words = bareQuery.split(' ');
+  const bare = createKeyPatterns(bareQuery);
+  const joined = createKeyPatterns(foldedQuery.replaceAll(' ', ''));
 
   function getRank(key, countryKey) {
-    if (key.includes(`| ${bareQuery} |`) || key.includes(`| ${joinedQuery} |`)) return RANKS.wholeName;
+    if (key.includes(bare.wholeName) || key.includes(joined.wholeName)) return RANKS.wholeName;
     if (countryKey === foldedQuery) return RANKS.country;
-    if (key.includes(joinedStartPattern)) return RANKS.nameStart;
-    if (key.includes(`| ${bareQuery}`)) return RANKS.bareNameStart;
-    return key.includes(` ${bareQuery}`) ? RANKS.wordStart : RANKS.other;
+    if (key.includes(joined.nameStart)) return RANKS.nameStart;
+    if (key.includes(bare.nameStart)) return RANKS.bareNameStart;
+    return key.includes(bare.wordStart) ? RANKS.wordStart : RANKS.other;
   }
 
   const citiesByRank = Object.values(RANKS).map(() => []);
@@ -73,7 +79,7 @@ export function searchCities({ cities, searchKeys, countryKeys }, query) {
     const key = searchKeys[index];
     const countryKey = countryKeys.get(city.countryCode) ?? '';
     const hasEveryWord = words.every((word) => key.includes(word) || countryKey.includes(word));
-    if (hasEveryWord || key.includes(joinedStartPattern)) citiesByRank[getRank(key, countryKey)].push(city);
+    if (hasEveryWord || key.includes(joined.nameStart)) citiesByRank[getRank(key, countryKey)].push(city);
   });
   return citiesByRank.flat().slice(0, MAX_RESULT_COUNT);
 }
