@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { TIME_NAMES } from '../../constants/prayerMethods';
 import { MAX_FIXED_TEXT_SCALE, SPACE } from '../../constants/scales';
+import { WEB_FOCUSABLE } from '../../hooks/useAccessibility';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatList, formatWeekday, formatZonedTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
@@ -9,25 +10,38 @@ import { FRIDAY, getWeekday } from '../../utils/dates';
 import AppText from '../text/AppText';
 
 const ROWS_ABOVE_TODAY = 2;
+/** The narrowest window, at a text scale of 1, whose columns hold a time and its period on one line. */
+const MIN_SINGLE_LINE_WIDTH = 360;
 
-function Cell(textProps) {
+const CELL_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE };
+
+function HeaderRow() {
   const styles = useStyles();
+  const titleKeys = ['monthTable.day', ...TIME_NAMES.map((name) => `prayerNames.${name}`)];
   return (
-    <AppText
-      role="cell"
-      variant="caption"
-      align="center"
-      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-      style={styles.cell}
-      {...textProps}
-    />
+    <View role="row" style={[styles.row, styles.headerRow]}>
+      {titleKeys.map((titleKey) => (
+        <AppText
+          key={titleKey}
+          role="columnheader"
+          variant="captionBold"
+          color="accent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.cell}
+          {...CELL_PROPS}
+        >
+          {translate(titleKey)}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
-function DayRow({ day, dayNumber, tz, isToday, onLayout }) {
+function DayRow({ day, dayNumber, tz, isToday, isTwoLine, onLayout }) {
   const styles = useStyles();
   const weekday = getWeekday(day.date);
-  const color = isToday ? 'onBrand' : 'ink';
+  const cellProps = { ...CELL_PROPS, color: isToday ? 'onBrand' : 'ink', style: styles.cell };
   const cells = TIME_NAMES.map((name) => ({
     name,
     time: formatZonedTime(day.times[name], tz),
@@ -35,6 +49,7 @@ function DayRow({ day, dayNumber, tz, isToday, onLayout }) {
   }));
   // A phone's screen reader has no table navigation, so each row names its own columns.
   const label = formatList([
+    isToday && translate('monthTable.day'),
     `${formatWeekday(day.date)} ${dayNumber}`,
     ...cells.flatMap(({ name, time, isEstimate }) => [
       `${translate(`prayerNames.${name}`)} ${time}`,
@@ -51,14 +66,25 @@ function DayRow({ day, dayNumber, tz, isToday, onLayout }) {
       onLayout={onLayout}
       style={[styles.row, weekday === FRIDAY && styles.fridayRow, isToday && styles.todayRow]}
     >
-      <Cell role="rowheader" variant="captionBold" color={color}>
+      <AppText role="rowheader" variant="captionBold" {...cellProps}>
         {`${dayNumber}\n${translate(`calendar.shortWeekdays.${weekday}`)}`}
-      </Cell>
+      </AppText>
       {cells.map(({ name, time, isEstimate }) => (
-        <Cell key={name} color={color}>
-          {isEstimate ? `${time}*` : time}
-        </Cell>
+        <AppText key={name} role="cell" variant={isToday ? 'captionBold' : 'caption'} {...cellProps}>
+          {`${isTwoLine ? time.replace(/\s/, '\n') : time}${isEstimate ? '*' : ''}`}
+        </AppText>
       ))}
+    </View>
+  );
+}
+
+function FootnoteRow({ text }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={styles.footnoteRow}>
+      <AppText role="cell" variant="caption" color="accent" {...CELL_PROPS}>
+        {text}
+      </AppText>
     </View>
   );
 }
@@ -67,6 +93,13 @@ function DayRow({ day, dayNumber, tz, isToday, onLayout }) {
 export default function MonthTable({ days, tz, today }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
+  const { width, fontScale } = useWindowDimensions();
+  const hasEstimates = days.some((day) => day.estimatedNames.length > 0);
+  const isTwoLine = hasEstimates || width / Math.min(fontScale, MAX_FIXED_TEXT_SCALE) < MIN_SINGLE_LINE_WIDTH;
+  const footnote = formatList([
+    hasEstimates && translate('monthTable.estimateNote'),
+    days.some((day) => day.isRamadanIsha) && translate('monthTable.ramadanNote'),
+  ]);
 
   function scrollToRow({ nativeEvent: { layout } }) {
     scrollRef.current?.scrollTo({
@@ -77,24 +110,8 @@ export default function MonthTable({ days, tz, today }) {
 
   return (
     <View role="table" aria-label={translate('monthTable.title')} style={styles.table}>
-      <View role="row" style={[styles.row, styles.headerRow]}>
-        <Cell role="columnheader" variant="captionBold" color="accent">
-          {translate('monthTable.day')}
-        </Cell>
-        {TIME_NAMES.map((name) => (
-          <Cell
-            key={name}
-            role="columnheader"
-            variant="captionBold"
-            color="accent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {translate(`prayerNames.${name}`)}
-          </Cell>
-        ))}
-      </View>
-      <ScrollView ref={scrollRef} role="rowgroup" tabIndex={0}>
+      <HeaderRow />
+      <ScrollView ref={scrollRef} role="rowgroup" {...WEB_FOCUSABLE}>
         {days.map((day, index) => (
           <DayRow
             key={day.date}
@@ -102,10 +119,12 @@ export default function MonthTable({ days, tz, today }) {
             dayNumber={index + 1}
             tz={tz}
             isToday={day.date === today}
+            isTwoLine={isTwoLine}
             onLayout={day.date === today ? scrollToRow : undefined}
           />
         ))}
       </ScrollView>
+      {footnote !== '' && <FootnoteRow text={footnote} />}
     </View>
   );
 }
@@ -116,11 +135,13 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 2,
+    paddingHorizontal: SPACE.xs,
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
   headerRow: { paddingVertical: SPACE.xs, borderTopWidth: 1 },
   fridayRow: { backgroundColor: palette.page },
   todayRow: { backgroundColor: palette.brand },
+  footnoteRow: { padding: SPACE.xs, backgroundColor: palette.page },
   cell: { flex: 1 },
 }));

@@ -6,11 +6,10 @@ import SegmentedControl from '../../components/controls/SegmentedControl';
 import Screen from '../../components/layout/Screen';
 import LocationPrompt from '../../components/prayer/LocationPrompt';
 import MonthTable from '../../components/prayer/MonthTable';
-import AppText from '../../components/text/AppText';
 import { SPACE } from '../../constants/scales';
 import { useOtherClockName } from '../../hooks/prayer/useOtherClockName';
 import { useSetting } from '../../hooks/useSetting';
-import { formatGregorianMonth, formatHijriMonth, formatList } from '../../locales/formats';
+import { formatGregorianMonth, formatHijriMonth } from '../../locales/formats';
 import { translate } from '../../locales/translate';
 import { selectLocation } from '../../redux/prayer/locationSlice';
 import { selectLocationDate, selectPrayerConfig } from '../../redux/prayer/prayerSelectors';
@@ -40,7 +39,7 @@ function describeMonth(calendar, date, hijriOffset) {
   return { dates, title: formatGregorianMonth(date), subtitle: formatRange(edges, 'calendar.hijriMonths') };
 }
 
-function MonthBrowser({ location }) {
+function MonthBrowser({ location, ...headerProps }) {
   const config = useSelector(selectPrayerConfig);
   const today = useSelector(selectLocationDate);
   const hijriOffset = useSetting('hijriOffset');
@@ -50,11 +49,6 @@ function MonthBrowser({ location }) {
 
   const { dates, title, subtitle } = describeMonth(calendar, anchorDate, hijriOffset);
   const days = dates.map((date) => getPrayerDay(config, date));
-  const footnote = formatList([
-    days.some((day) => day.estimatedNames.length > 0) && translate('monthTable.estimateNote'),
-    days.some((day) => day.isRamadanIsha) && translate('monthTable.ramadanNote'),
-    otherClockName && translate('home.cityClock', { city: otherClockName }),
-  ]);
 
   function changeCalendar(nextCalendar) {
     setCalendar(nextCalendar);
@@ -62,7 +56,11 @@ function MonthBrowser({ location }) {
   }
 
   return (
-    <>
+    <Screen
+      hasOwnScroll
+      subtitle={otherClockName ? translate('home.cityClock', { city: otherClockName }) : location.name}
+      {...headerProps}
+    >
       <View style={styles.controls}>
         <SegmentedControl
           label={translate('monthTable.calendar')}
@@ -84,34 +82,22 @@ function MonthBrowser({ location }) {
         />
       </View>
       <MonthTable key={dates[0]} days={days} tz={config.tz} today={today} />
-      {footnote !== '' && (
-        <AppText variant="caption" color="accent" align="center" style={styles.footnote}>
-          {footnote}
-        </AppText>
-      )}
-    </>
+    </Screen>
   );
 }
 
 export default function MonthTableScreen({ navigation }) {
   const location = useSelector(selectLocation);
+  const headerProps = { title: translate('monthTable.title'), onBack: navigation.goBack };
+  if (location) return <MonthBrowser location={location} {...headerProps} />;
+
   return (
-    <Screen
-      hasOwnScroll={Boolean(location)}
-      title={translate('monthTable.title')}
-      subtitle={location?.name}
-      onBack={navigation.goBack}
-    >
-      {location ? (
-        <MonthBrowser location={location} />
-      ) : (
-        <LocationPrompt onChoose={() => navigation.navigate('Location')} />
-      )}
+    <Screen {...headerProps}>
+      <LocationPrompt onChoose={() => navigation.navigate('Location')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.xs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  footnote: { padding: SPACE.xs },
 });
