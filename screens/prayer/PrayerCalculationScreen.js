@@ -4,10 +4,11 @@ import SwitchRow from '../../components/controls/SwitchRow';
 import ListRow from '../../components/layout/ListRow';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
+import { formatMinuteOffsets } from '../../components/prayer/labels';
 import MosqueMatchLink from '../../components/prayer/MosqueMatchLink';
 import OffsetRow from '../../components/prayer/OffsetRow';
-import { ASR_RULES, MAX_HIJRI_OFFSET_DAYS, TIME_NAMES } from '../../constants/prayerMethods';
-import { formatHijriDate, formatList, formatSignedNumber } from '../../locales/formats';
+import { ASR_RULES, MAX_HIJRI_OFFSET_DAYS } from '../../constants/prayerMethods';
+import { formatHijriDate } from '../../locales/formats';
 import { translate } from '../../locales/translate';
 import { selectPrayerConfig } from '../../redux/prayer/prayerSelectors';
 import { selectToday } from '../../redux/sessionSlice';
@@ -19,13 +20,6 @@ function formatMethod(methodSetting, config) {
   return translate('calculation.automaticMethod', {
     method: translate(`calculation.methods.${config.method}`),
   });
-}
-
-function formatAdjustments(adjustments) {
-  const parts = TIME_NAMES.filter((name) => adjustments[name] !== 0).map(
-    (name) => `${translate(`prayerNames.${name}`)} ${formatSignedNumber(adjustments[name])}`,
-  );
-  return formatList(parts) || translate('adjustments.none');
 }
 
 export default function PrayerCalculationScreen({ navigation }) {
@@ -47,12 +41,16 @@ export default function PrayerCalculationScreen({ navigation }) {
         <ListRow
           icon="sliders"
           title={translate('adjustments.title')}
-          subtitle={formatAdjustments(settings.adjustments)}
+          subtitle={formatMinuteOffsets(settings.adjustments) || translate('adjustments.none')}
           onPress={() => navigation.navigate('PrayerAdjustments')}
         />
         <MosqueMatchLink onPress={() => navigation.navigate('MosqueMatch')} />
       </Section>
-      <Section role="radiogroup" title={translate('calculation.asr')}>
+      <Section
+        role="radiogroup"
+        title={translate('calculation.asr')}
+        note={settings.asr === 'auto' && translate('calculation.asrAutomaticNote')}
+      >
         {ASR_RULES.map((asr) => (
           <RadioRow
             key={asr}

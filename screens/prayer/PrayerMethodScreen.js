@@ -3,7 +3,8 @@ import RadioRow from '../../components/controls/RadioRow';
 import Banner from '../../components/layout/Banner';
 import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
-import { METHOD_IDS, PRAYER_METHODS } from '../../constants/prayerMethods';
+import { formatMethodRules } from '../../components/prayer/labels';
+import { METHOD_IDS } from '../../constants/prayerMethods';
 import { translate } from '../../locales/translate';
 import { selectLocation } from '../../redux/prayer/locationSlice';
 import { selectSettings, settingsChanged } from '../../redux/settingsSlice';
@@ -15,17 +16,11 @@ function listOptions(location) {
     title: translate('calculation.automatic'),
     subtitle: location && translate(`calculation.methods.${getAutomaticMethod(location)}`),
   };
-  const methodOptions = METHOD_IDS.map((id) => {
-    const method = PRAYER_METHODS[id];
-    return {
-      id,
-      title: translate(`calculation.methods.${id}`),
-      subtitle: translate(
-        'ishaAngle' in method ? 'calculation.angles' : 'calculation.angleAndInterval',
-        method,
-      ),
-    };
-  });
+  const methodOptions = METHOD_IDS.map((id) => ({
+    id,
+    title: translate(`calculation.methods.${id}`),
+    subtitle: formatMethodRules(id),
+  }));
   return [automaticOption, ...methodOptions];
 }
 
