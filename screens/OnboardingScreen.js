@@ -6,6 +6,9 @@ import Button from '../components/controls/Button';
 import Screen from '../components/layout/Screen';
 import CityPicker from '../components/prayer/CityPicker';
 import WelcomeStep from '../components/prayer/WelcomeStep';
+import { cityDataResource } from '../constants/cities';
+import { useAnnouncement } from '../hooks/useAccessibility';
+import { useResource } from '../hooks/useResource';
 import { translate } from '../locales/translate';
 import { chooseCity } from '../redux/prayer/locationThunks';
 import { settingsChanged } from '../redux/settingsSlice';
@@ -34,6 +37,10 @@ export default function OnboardingScreen() {
   const dispatch = useDispatch();
   const { step, openStep, goBack } = useSteps('welcome');
   const openReminders = () => openStep('reminders');
+  // Both ways of setting a location need the cities, so they load while the user reads the first step.
+  useResource(cityDataResource);
+  // The picker announces a refusal itself, and a second announcement would interrupt it.
+  useAnnouncement(step.name !== 'welcome' && !step.refusal && translate(`onboarding.${step.name}Title`));
 
   function applyCity(city) {
     dispatch(chooseCity(city));

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { SPACE } from '../../constants/scales';
 import { useCitySearch } from '../../hooks/prayer/useCitySearch';
+import { useAnnouncement } from '../../hooks/useAccessibility';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { translate } from '../../locales/translate';
 import SearchField from '../controls/SearchField';
@@ -31,6 +32,7 @@ function CityRow({ city, onPress }) {
 }
 
 function NoResults() {
+  useAnnouncement(translate('location.noResultsTitle'));
   return (
     <EmptyState
       icon="search"

@@ -1,9 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useClockValue } from '../../hooks/useClock';
 import { formatDuration } from '../../locales/formats';
+import { translate } from '../../locales/translate';
 import { SECOND_MS } from '../../utils/dates';
 import AppText from '../text/AppText';
+
+/** A screen reader would speak H:MM:SS as a time of day, and again every second. */
+function formatSpokenDuration(secondCount) {
+  const minuteCount = Math.ceil(secondCount / 60);
+  return Object.entries({ hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 })
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => translate(`units.${unit}`, { count }))
+    .join(translate('common.and'));
+}
 
 /** The time left until `timestamp`. Only this text re-renders each second, and only on a focused screen. */
 export default function Countdown({ timestamp, ...textProps }) {
@@ -12,12 +21,8 @@ export default function Countdown({ timestamp, ...textProps }) {
     useIsFocused(),
   );
   return (
-    <AppText style={styles.digits} {...textProps}>
+    <AppText role="timer" aria-label={formatSpokenDuration(secondCount)} {...textProps}>
       {formatDuration(secondCount)}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  digits: { fontVariant: ['tabular-nums'] },
-});

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { translate } from '../../locales/translate';
 import { locateDevice } from '../../redux/prayer/locationThunks';
+import { useAnnouncement } from '../useAccessibility';
 
 /**
  * Returns the props of a Button that stores the device's position, then calls `onLocated()` or
@@ -10,6 +11,7 @@ import { locateDevice } from '../../redux/prayer/locationThunks';
 export function useLocateButton({ label = translate('location.useDevice'), onLocated, onRefused }) {
   const dispatch = useDispatch();
   const [isLocating, setIsLocating] = useState(false);
+  useAnnouncement(isLocating && translate('location.locating'));
 
   const finishRequest = useEffectEvent((action) => {
     if (action.meta.aborted) return;
