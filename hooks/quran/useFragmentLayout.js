@@ -39,7 +39,7 @@ export function useFragmentLayout(index, verses, onLayoutChange) {
   const nativeEvents = useRef({});
 
   const reportWebLayout = useCallback(() => {
-    // A paragraph on a covered screen has no boxes. onLayout fires when it is displayed again.
+    // A paragraph on a covered screen has no boxes.
     if (!ref.current?.offsetHeight) return;
     onLayoutChange(index, toFragmentLayout(measureWebParagraph(ref.current), ref.current.offsetTop));
   }, [index, onLayoutChange]);

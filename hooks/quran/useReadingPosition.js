@@ -29,6 +29,7 @@ export function useReadingPosition(scopeId, lookupVerseIndex) {
     latestJumpCount.current += 1;
     setJumpCount(latestJumpCount.current);
     setVerseIndex(readScopePosition());
+    setHasScrolled(false);
     setIsLastVerseVisible(false);
   }
 

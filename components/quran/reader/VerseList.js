@@ -4,17 +4,19 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { FONT_SCALE, LINE_HEIGHT_RATIOS, READING_FONT_SIZE, SPACE } from '../../../constants/scales';
 import { useAutoScroll } from '../../../hooks/quran/useAutoScroll';
 import { useVerseTracking } from '../../../hooks/quran/useVerseTracking';
+import { WEB_FOCUSABLE } from '../../../hooks/useAccessibility';
 import { listFragments } from '../../../utils/quran/fragments';
 import { isInRange } from '../../../utils/quran/verseReference';
 import FragmentText from './FragmentText';
 import PageFooter from './PageFooter';
 
 const ESTIMATED_FRAGMENT_HEIGHT = 1500;
+const DRAW_DISTANCE = 500;
 const MIN_LINE_HEIGHT = Math.floor(READING_FONT_SIZE * FONT_SCALE.min * LINE_HEIGHT_RATIOS.quran);
 
 const SCROLL_VIEW_PROPS = Platform.select({
-  // In a browser the list is a plain <div>, which scrolls from the keyboard once it can take focus.
-  web: { 'data-testid': 'quran-text', tabIndex: 0 },
+  // In a browser the list is a plain <div>, which takes DOM attributes.
+  web: { 'data-testid': 'quran-text', ...WEB_FOCUSABLE },
   // A tap on the iOS status bar would lose the reading position.
   default: { testID: 'quran-text', scrollsToTop: false },
 });
@@ -98,6 +100,8 @@ export default function VerseList({
         renderItem={renderFragment}
         keyExtractor={getFragmentKey}
         estimatedItemSize={ESTIMATED_FRAGMENT_HEIGHT}
+        // Neighbouring fragments wait until the opened verse is shown.
+        drawDistance={isPositioned ? DRAW_DISTANCE : 0}
         recycleItems={false}
         showsVerticalScrollIndicator={false}
         onUserScroll={pauseScroll}
