@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FONT_SCALE, LINE_HEIGHT_RATIOS, READING_FONT_SIZE, SPACE } from '../../../constants/scales';
 import { useAutoScroll } from '../../../hooks/quran/useAutoScroll';
@@ -10,7 +10,8 @@ import { isInRange } from '../../../utils/quran/verseReference';
 import FragmentText from './FragmentText';
 import PageFooter from './PageFooter';
 
-const ESTIMATED_FRAGMENT_HEIGHT = 1500;
+/** A full page at the default font size. With a lower estimate, opening also lays out the page before. */
+const ESTIMATED_FRAGMENT_HEIGHT = 2000;
 const DRAW_DISTANCE = 500;
 const MIN_LINE_HEIGHT = Math.floor(READING_FONT_SIZE * FONT_SCALE.min * LINE_HEIGHT_RATIOS.quran);
 
@@ -47,6 +48,8 @@ export default function VerseList({
     initialVerseIndex,
     onViewportChange,
   });
+  // Neighbouring fragments are mounted only after the opened verse has been shown.
+  const drawDistance = useDeferredValue(isPositioned ? DRAW_DISTANCE : 0);
   const { isActive, speed, pauseScroll } = autoScroll;
   useAutoScroll({
     listRef,
@@ -100,8 +103,7 @@ export default function VerseList({
         renderItem={renderFragment}
         keyExtractor={getFragmentKey}
         estimatedItemSize={ESTIMATED_FRAGMENT_HEIGHT}
-        // Neighbouring fragments wait until the opened verse is shown.
-        drawDistance={isPositioned ? DRAW_DISTANCE : 0}
+        drawDistance={drawDistance}
         recycleItems={false}
         showsVerticalScrollIndicator={false}
         onUserScroll={pauseScroll}
