@@ -31,6 +31,20 @@ function readGeometry(list, fragments, layoutsByIndex) {
 }
 
 /**
+ * Returns the distance scrolled since the `previous` report. Scrolling back measures earlier fragments,
+ * which shifts the content. Native events already in flight then `mayBeStale`, and look like a step forward.
+ */
+function measureMovement(previous, { scrollOffset, getFragmentTop }) {
+  if (!previous) return { distance: 0, mayBeStale: false };
+
+  const contentShift = getFragmentTop(previous.index) - previous.top;
+  return {
+    distance: scrollOffset - previous.scrollOffset - contentShift,
+    mayBeStale: previous.distance < 0 && (previous.mayBeStale || contentShift !== 0),
+  };
+}
+
+/**
  * Scrolls a list of `fragments` to the first line of `initialVerseIndex`, and from then on calls
  * `onViewportChange(viewport, { hasMoved, passedRange })` whenever the list scrolls or is measured.
  */
@@ -78,20 +92,28 @@ export function useVerseTracking({ range, fragments, initialVerseIndex, onViewpo
     if (!isPositioned) return;
 
     const geometry = getGeometry();
-    const { scrollOffset, height, getFragmentTop } = geometry;
+    const { scrollOffset, height } = geometry;
     const previous = previousReport.current;
     const previousVerseIndex = previous?.verseIndex ?? initialVerseIndex;
     const viewport = describeViewport({ ...geometry, range, currentVerseIndex: previousVerseIndex });
     if (!viewport) return;
 
-    // Content offsets shift as estimated heights are measured, so distance is taken within a fragment.
-    const distance = previous ? scrollOffset - getFragmentTop(previous.index) - previous.offset : 0;
+    const { distance, mayBeStale } = measureMovement(previous, geometry);
     const hasMoved = Math.abs(distance) >= MIN_SCROLL_DISTANCE;
     if (!previous || hasMoved) {
       const { index, top } = geometry.fragments.find((fragment) => isInRange(viewport.verseIndex, fragment));
-      previousReport.current = { verseIndex: viewport.verseIndex, index, offset: scrollOffset - top };
+      previousReport.current = {
+        verseIndex: viewport.verseIndex,
+        index,
+        top,
+        scrollOffset,
+        distance,
+        mayBeStale,
+      };
     }
-    const passedRange = findPassedRange({ previousVerseIndex, viewport, distance, height, range });
+    const passedRange = mayBeStale
+      ? null
+      : findPassedRange({ previousVerseIndex, viewport, distance, height, range });
     onViewportChange(viewport, { hasMoved, passedRange });
   }, [isPositioned, getGeometry, range, initialVerseIndex, onViewportChange]);
 
