@@ -3,32 +3,24 @@ import { SECOND_MS } from '../utils/dates';
 import { getZone, isKnownTimeZone } from '../utils/timeZones';
 
 /** Returns the IANA name, or an empty string if the system reports none. */
-const readTimeZone = () => getCalendars()[0].timeZone ?? '';
+const getTimeZone = () => getCalendars()[0].timeZone ?? '';
 
-const launchTimeZone = readTimeZone();
-let lastReading = { timeZone: launchTimeZone, timestamp: Date.now() };
-
-/** Reads the system at most once a second, because every tap asks for the date. */
-function getTimeZone() {
-  if (Math.abs(Date.now() - lastReading.timestamp) >= SECOND_MS) {
-    lastReading = { timeZone: readTimeZone(), timestamp: Date.now() };
-  }
-  return lastReading.timeZone;
-}
+const LAUNCH_ZONE = { getUtcOffset: (timestamp) => 0 - new Date(timestamp).getTimezoneOffset() };
+let launchZoneName;
+let currentZone = LAUNCH_ZONE;
 
 /** Hermes caches the offsets of the zone it was launched in, so Date is wrong after a change of zone. */
-function getUtcOffset(timestamp) {
-  const timeZone = getTimeZone();
-  if (timeZone !== launchTimeZone && isKnownTimeZone(timeZone))
-    return getZone(timeZone).getUtcOffset(timestamp);
-  return 0 - new Date(timestamp).getTimezoneOffset();
+function refreshZone() {
+  const name = getTimeZone();
+  launchZoneName ??= name;
+  currentZone = name !== launchZoneName && isKnownTimeZone(name) ? getZone(name) : LAUNCH_ZONE;
 }
 
 /** The phone's clock. Through `getUtcOffset` it is also a zone, as utils/dates takes one. */
 export const clock = {
   now: () => Date.now(),
   getTimeZone,
-  getUtcOffset,
+  getUtcOffset: (timestamp) => currentZone.getUtcOffset(timestamp),
 
   /** Calls `listener` at the start of every second. Returns the unsubscribe function. */
   subscribe(listener) {
@@ -37,6 +29,7 @@ export const clock = {
       timer = setTimeout(
         () => {
           scheduleTick();
+          refreshZone();
           listener();
         },
         SECOND_MS - (Date.now() % SECOND_MS),

@@ -45,13 +45,15 @@ describe('clock', () => {
 
   test("reports the zone of the system's first calendar", () => {
     getCalendars.mockReturnValue([{ timeZone: 'Asia/Amman' }]);
-    jest.advanceTimersByTime(1000);
     expect(clock.getTimeZone()).toBe('Asia/Amman');
   });
 
   test('the offset follows a change of zone that Date has not noticed', () => {
+    const unsubscribe = clock.subscribe(() => {});
+    jest.advanceTimersByTime(1000);
     getCalendars.mockReturnValue([{ timeZone: 'Asia/Kathmandu' }]);
     jest.advanceTimersByTime(1000);
+    unsubscribe();
     expect(clock.getUtcOffset(Date.parse('2027-01-07T00:00:00Z'))).toBe(345);
   });
 });
