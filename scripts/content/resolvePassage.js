@@ -1,7 +1,6 @@
 import { drawVerseText, formatVerseMarker } from '../../utils/quran/drawing';
+import { hasBasmalaHeading } from '../../utils/quran/fragments';
 import { foldSearchText } from '../../utils/searchText';
-
-const SURAHS_WITHOUT_BASMALA_HEADING = [1, 9];
 
 function sliceVerse(verse, range, nextVerseText = '') {
   const words = verse.text.split(' ');
@@ -33,7 +32,7 @@ export function resolvePassage({ verses: ranges, opensInReader }, sourceVerses) 
   if (opensInReader) return { searchText: joinSlices('searchText') };
 
   const [{ surah, from, fromWord = 1 }] = ranges;
-  const hasBasmala = from === 1 && fromWord === 1 && !SURAHS_WITHOUT_BASMALA_HEADING.includes(surah);
+  const hasBasmala = from === 1 && fromWord === 1 && hasBasmalaHeading(surah);
   return {
     text: joinSlices('text'),
     drawnText: joinSlices('drawnText'),
