@@ -7,11 +7,8 @@ import { useResource } from '../hooks/useResource';
 
 // One import() for all screens: Metro moves whatever two async chunks share into a chunk that loads at start-up.
 const screenLoadersResource = createResource(async () => {
-  const [{ SCREEN_LOADERS }] = await Promise.all([
-    import('../screens/screenLoaders'),
-    readingFontResource.load(),
-  ]);
-  return SCREEN_LOADERS;
+  const [screenLoaders] = await Promise.all([import('../screens/screenLoaders'), readingFontResource.load()]);
+  return screenLoaders;
 });
 
 /** React.lazy is not used, because Suspense holds a fallback on screen for at least 300 ms. */
@@ -20,7 +17,7 @@ export function createDeferredScreen(name) {
     const screenLoaders = useResource(screenLoadersResource);
     if (!screenLoaders) return <LoadingState />;
 
-    const screenModule = screenLoaders[name]();
+    const screenModule = screenLoaders.SCREEN_LOADERS[name]();
     return <screenModule.default {...props} />;
   };
 }
@@ -31,5 +28,5 @@ export async function preloadDailySets() {
     screenLoadersResource.load(),
     ...DAILY_CATEGORIES.map((category) => categoryResources[category].load()),
   ]);
-  screenLoaders.AdhkarSet();
+  screenLoaders.preloadReaderCode();
 }

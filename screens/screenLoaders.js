@@ -34,3 +34,9 @@ export const SCREEN_LOADERS = {
   Backup: () => require('./BackupScreen'),
   About: () => require('./AboutScreen'),
 };
+
+/** An import is evaluated on first use, so the first adhkar reader would otherwise wait for Reanimated. */
+export function preloadReaderCode() {
+  SCREEN_LOADERS.AdhkarSet();
+  require('react-native-reanimated');
+}

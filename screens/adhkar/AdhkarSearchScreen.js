@@ -60,7 +60,8 @@ export default function AdhkarSearchScreen({ navigation }) {
         // A new list per query starts at the top and renders only its first rows.
         key={query}
         data={results}
-        initialNumToRender={5}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.results}

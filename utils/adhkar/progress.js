@@ -47,7 +47,7 @@ export function undoEntry(progress, entry) {
   return setRemainingCount(progress, entry, Math.min(entry.repeat, count));
 }
 
-export function isUnfinished(entry, progress) {
+function isUnfinished(entry, progress) {
   return isCountable(entry) && getRemainingCount(entry, progress) > 0;
 }
 

@@ -4,7 +4,7 @@ import { VERSE_COUNT } from '../../constants/quranMetadata';
 import { getSurahRange, getVerseIndex, getVerseReference, isInRange, isValidVerse } from './verseReference';
 
 export const FULL_SCOPE_ID = 'full';
-export const FEATURED_SURAHS = { kahf: 18, baqarah: 2 };
+const FEATURED_SURAHS = { kahf: 18, baqarah: 2 };
 export const SCOPE_IDS = [FULL_SCOPE_ID, ...Object.keys(FEATURED_SURAHS)];
 
 export function getScopeRange(scopeId) {
