@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@legendapp',
   '@reduxjs',
   'immer',
+  'make-plural',
   'quran-meta',
   'react-redux',
 ];
