@@ -19,10 +19,6 @@
       #root {
         display: flex;
       }
-      :focus-visible {
-        outline: 2px solid #9c7a3a;
-        outline-offset: -2px;
-      }
     </style>
   </head>
   <body>

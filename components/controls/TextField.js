@@ -58,6 +58,8 @@ const useStyles = createThemedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.muted,
     backgroundColor: palette.card,
+    outlineColor: palette.accent,
+    outlineOffset: -2,
     color: palette.ink,
     fontFamily: FONTS.regular,
     fontSize: 16,

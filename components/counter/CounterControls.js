@@ -17,7 +17,7 @@ function ControlButton(buttonProps) {
 
 export default function CounterControls({ rounds, isAtStart, onUndo, onReset }) {
   return (
-    <Row style={styles.row}>
+    <Row canWrap style={styles.row}>
       <ControlButton
         testID="counter-undo"
         icon="corner-up-right"
@@ -40,5 +40,5 @@ export default function CounterControls({ rounds, isAtStart, onUndo, onReset }) 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, columnGap: SPACE.xs },
-  rounds: { flex: 1 },
+  rounds: { flexGrow: 1 },
 });
