@@ -1,6 +1,7 @@
 import { createHafs } from 'quran-meta';
 import { createRange } from '../../utils/numbers';
 import { HIZB_SIGN } from '../../utils/quran/drawing';
+import { encodeSearchKey } from '../../utils/searchKey';
 import { foldSearchText } from '../../utils/searchText';
 import { readPackageFile } from './dataFiles';
 
@@ -43,6 +44,6 @@ export function buildQuranFiles() {
   return {
     'quran/metadata.json': buildMetadata(verses),
     'quran/text.json': verses.map((verse) => verse.text),
-    'quran/search-index.json': verses.map((verse) => foldSearchText(verse.textSimple)),
+    'quran/search-index.json': verses.map((verse) => encodeSearchKey(foldSearchText(verse.textSimple))),
   };
 }

@@ -1,3 +1,4 @@
+import { encodeSearchKey } from '../searchKey';
 import { foldSearchText } from '../searchText';
 import { getDistanceKm } from './geometry';
 
@@ -39,11 +40,14 @@ export function createCitySearchKey({ name, latinName, aliases }) {
   const spellings = [name, latinName, ...aliases]
     .map(foldSearchText)
     .flatMap((spelling) => [spelling, removeArticles(spelling), spelling.replaceAll(' ', '')]);
-  return `| ${[...new Set(spellings)].join(' | ')} |`;
+  return encodeSearchKey(`| ${[...new Set(spellings)].join(' | ')} |`);
 }
 
 export function createCityIndex({ rows, searchKeys, countryNames }) {
-  const countryKeys = Object.entries(countryNames).map(([code, name]) => [code, foldSearchText(name)]);
+  const countryKeys = Object.entries(countryNames).map(([code, name]) => [
+    code,
+    encodeSearchKey(foldSearchText(name)),
+  ]);
   return { cities: rows.map(parseCityRow), searchKeys, countryKeys: new Map(countryKeys) };
 }
 
@@ -61,14 +65,15 @@ export function searchCities({ cities, searchKeys, countryKeys }, query) {
   const foldedQuery = foldSearchText(query);
   if (foldedQuery === '') return [];
 
-  const bareQuery = removeArticles(foldedQuery);
+  const queryKey = encodeSearchKey(foldedQuery);
+  const bareQuery = encodeSearchKey(removeArticles(foldedQuery));
   const words = bareQuery.split(' ');
   const bare = createKeyPatterns(bareQuery);
-  const joined = createKeyPatterns(foldedQuery.replaceAll(' ', ''));
+  const joined = createKeyPatterns(queryKey.replaceAll(' ', ''));
 
   function getRank(key, countryKey) {
     if (key.includes(bare.wholeName) || key.includes(joined.wholeName)) return RANKS.wholeName;
-    if (countryKey === foldedQuery) return RANKS.country;
+    if (countryKey === queryKey) return RANKS.country;
     if (key.includes(joined.nameStart)) return RANKS.nameStart;
     if (key.includes(bare.nameStart)) return RANKS.bareNameStart;
     return key.includes(bare.wordStart) ? RANKS.wordStart : RANKS.other;

@@ -1,7 +1,8 @@
+import { encodeSearchKey } from '../searchKey';
 import { foldSearchText } from '../searchText';
 
 // Spellings of one word differ mostly in long vowels, hamza, doubled letters and spaces.
-const WEAK_CHARACTERS = '[اويء ]';
+const WEAK_CHARACTERS = `[${encodeSearchKey('اويء')} ]`;
 // Shorter consonant skeletons match unrelated words.
 const MIN_SKELETON_LENGTH = 5;
 // A verse marker, a closing quotation bracket or a bracketed number.
@@ -32,7 +33,7 @@ function findApproximateMatches(searchIndex, phrase) {
  */
 export function searchVerses(searchIndex, query) {
   // Folding leaves no regular expression syntax in the phrase.
-  const phrase = foldSearchText(query.split(END_OF_PASTED_VERSE)[0]);
+  const phrase = encodeSearchKey(foldSearchText(query.split(END_OF_PASTED_VERSE)[0]));
   if (phrase === '') return { matches: [], isApproximate: false };
 
   const exactMatches = findMatches(searchIndex, new RegExp(phrase));
