@@ -2,9 +2,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { alertsChanged, selectAlerts } from '../../redux/alerts/alertsSlice';
 import { settingsChanged } from '../../redux/settingsSlice';
 import { compareWithPrayer } from '../../utils/alerts/reminderTiming';
+import { useCurrentPrayerDay } from '../prayer/useCurrentPrayerDay';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSetting';
-import { useCurrentPrayerDay } from './useCurrentPrayerDay';
 
 /** The state of the morning or evening reminder. `prayerTiming` is null without a location. */
 export function useAdhkarReminder(kind) {

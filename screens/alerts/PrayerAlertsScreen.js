@@ -6,7 +6,7 @@ import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import LocationPrompt from '../../components/prayer/LocationPrompt';
 import { OBLIGATORY_PRAYERS } from '../../constants/prayerMethods';
-import { useCurrentPrayerDay } from '../../hooks/alerts/useCurrentPrayerDay';
+import { useCurrentPrayerDay } from '../../hooks/prayer/useCurrentPrayerDay';
 import { formatZonedTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
 import { alertsChanged, selectAlerts } from '../../redux/alerts/alertsSlice';

@@ -6,19 +6,19 @@ import Screen from '../../components/layout/Screen';
 import Section from '../../components/layout/Section';
 import OffsetRow from '../../components/prayer/OffsetRow';
 import { MAX_ADJUSTMENT_MINUTES, NO_ADJUSTMENTS, TIME_NAMES } from '../../constants/prayerMethods';
+import { useCurrentPrayerDay } from '../../hooks/prayer/useCurrentPrayerDay';
 import { useSetting } from '../../hooks/useSetting';
 import { formatZonedTime } from '../../locales/formats';
 import { translate } from '../../locales/translate';
-import { selectLocationDate, selectPrayerConfig } from '../../redux/prayer/prayerSelectors';
+import { selectLocation } from '../../redux/prayer/locationSlice';
 import { settingsChanged } from '../../redux/settingsSlice';
 import { hasAdjustments } from '../../utils/prayer/config';
-import { getPrayerDay } from '../../utils/prayer/prayerDay';
 
 export default function PrayerAdjustmentsScreen({ navigation }) {
   const dispatch = useDispatch();
   const adjustments = useSetting('adjustments');
-  const config = useSelector(selectPrayerConfig);
-  const today = useSelector(selectLocationDate);
+  const location = useSelector(selectLocation);
+  const prayerDay = useCurrentPrayerDay();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const changeAdjustments = (changes) =>
     dispatch(settingsChanged({ adjustments: { ...adjustments, ...changes } }));
@@ -31,7 +31,7 @@ export default function PrayerAdjustmentsScreen({ navigation }) {
             key={name}
             testID={`adjustment-${name}`}
             label={translate(`prayerNames.${name}`)}
-            subtitle={config && formatZonedTime(getPrayerDay(config, today).times[name], config.tz)}
+            subtitle={prayerDay && formatZonedTime(prayerDay.times[name], location.tz)}
             value={adjustments[name]}
             limit={MAX_ADJUSTMENT_MINUTES}
             onChange={(minutes) => changeAdjustments({ [name]: minutes })}
