@@ -1,7 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/scales';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { translate } from '../../locales/translate';
 import Button from '../controls/Button';
 import BrandSurface from '../ornaments/BrandSurface';
@@ -12,12 +11,10 @@ import LocateButton from './LocateButton';
 
 /** Onboarding's first step: introduces the app and explains the location request. */
 export default function WelcomeStep({ onLocated, onRefused, onOpenPicker, onSkip }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
 
   return (
-    <View testID="onboarding-welcome" style={[styles.page, { paddingBottom: insets.bottom }]}>
-      <View style={[styles.statusBar, { height: insets.top }]} />
+    <View testID="onboarding-welcome" style={[styles.page, { paddingTop, paddingBottom }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <BrandSurface style={styles.hero}>
           <Star size={88} color="onBrand">
@@ -53,10 +50,9 @@ export default function WelcomeStep({ onLocated, onRefused, onOpenPicker, onSkip
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   page: { flex: 1 },
-  statusBar: { backgroundColor: palette.brand },
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   request: { gap: SPACE.sm, padding: SPACE.lg, paddingBottom: SPACE.sm },
-}));
+});
