@@ -1,16 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { FULL_RECORDS } from '../__tests__/support/fullRecords';
-import { expect, getButton, openApp, test, waitForScreen } from './support/fixtures';
+import { expectNoSeriousViolations } from './support/axe';
+import { expect, getButton, openApp, test } from './support/fixtures';
 import { SCREEN_PATHS } from './support/screenPaths';
-
-async function expectNoSeriousViolations(page) {
-  await waitForScreen(page);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const descriptions = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-  expect(descriptions).toEqual([]);
-}
 
 for (const theme of ['light', 'night']) {
   const openThemed = (page, path, settings) =>

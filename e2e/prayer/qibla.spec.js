@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { expectNoSeriousViolations } from '../support/axe';
 import { devTest, expect, getButton, openApp, test } from '../support/fixtures';
 
 async function getCenter(locator) {
@@ -69,8 +69,7 @@ for (const theme of ['light', 'night']) {
       );
       await expect(page.getByRole('alert')).toBeVisible();
 
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+      await expectNoSeriousViolations(page);
     },
   );
 }
