@@ -6,8 +6,8 @@ import IconButton from '../controls/IconButton';
 import Row from '../layout/Row';
 import AppText from '../text/AppText';
 
-/** The width that the row needs, at the default text size, to show the buttons' labels. */
-const LABELLED_ROW_WIDTH = 320;
+/** The width needed, at the default text size, for the buttons' labels and a four-digit round count. */
+const LABELLED_ROW_WIDTH = 350;
 
 function ControlButton(buttonProps) {
   const { width, fontScale } = useWindowDimensions();
